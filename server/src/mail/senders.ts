@@ -1,0 +1,18 @@
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+}
+
+export interface MailSender {
+  send(mail: Mail): Promise<void>;
+}
+
+export interface Sms {
+  to: string;
+  text: string;
+}
+
+export interface SmsSender {
+  send(sms: Sms): Promise<void>;
+}

@@ -1,0 +1,46 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { getRequestListener } from '@hono/node-server';
+import { createApp } from './app';
+import { openDatabase } from './db/database';
+import { openChangeFeed } from './db/feed';
+import { applyMigrations } from './db/migrate';
+import { openDocumentWorkers } from './documents/workers';
+import type { Deps, Parts } from './deps';
+
+export interface RunningServer {
+  deps: Deps;
+  /** Takes no more requests, finishes those under way, then closes everything. */
+  stop(): Promise<void>;
+}
+
+const DRAIN_MS = 20_000;
+
+/** Migrates the database and listens. */
+export async function startServer(parts: Parts): Promise<RunningServer> {
+  const { settings, log } = parts;
+  const db = openDatabase(settings.DATABASE_URL, log);
+  await applyMigrations(db);
+  const feed = openChangeFeed(settings.DATABASE_URL, log);
+  const documents = openDocumentWorkers(parts.documentScript);
+  const deps: Deps = { ...parts, db, feed, documents };
+
+  // Idle connections outlast a proxy's usual 60 s, so that the proxy is the one to close them.
+  const http = createServer(
+    { keepAliveTimeout: 65_000 },
+    getRequestListener(createApp(deps).fetch),
+  );
+  await once(http.listen(settings.PORT, settings.HOST), 'listening');
+
+  async function stop(): Promise<void> {
+    const drained = once(http.close(), 'close');
+    const closeFinished = setInterval(() => http.closeIdleConnections(), 50);
+    const giveUp = setTimeout(() => http.closeAllConnections(), DRAIN_MS);
+    await Promise.all([feed.close(), drained]);
+    clearInterval(closeFinished);
+    clearTimeout(giveUp);
+    await Promise.all([documents.close(), db.$client.end()]);
+  }
+
+  return { deps, stop };
+}

@@ -1,0 +1,59 @@
+import { addMonths } from 'date-fns/addMonths';
+import { fromLocalDate, toLocalDate, type Day } from '../calendar';
+import { ZERO, type Amount } from '../money/amount';
+
+/** What staff record about a cheque after taking it. */
+export const chequeMarks = ['deposited', 'cleared', 'bounced'] as const;
+export type ChequeMark = (typeof chequeMarks)[number];
+
+export const chequeStatuses = ['post_dated', 'to_deposit', ...chequeMarks, 'reversed'] as const;
+export type ChequeStatus = (typeof chequeStatuses)[number];
+
+export const chequeStatusLabels: Record<ChequeStatus, string> = {
+  post_dated: 'Post-dated',
+  to_deposit: 'To deposit',
+  deposited: 'Deposited',
+  cleared: 'Cleared',
+  bounced: 'Bounced',
+  reversed: 'Reversed',
+};
+
+export interface ChequeState {
+  mark: ChequeMark | null;
+  chequeDate: Day;
+  /** The part that still counts as paid. */
+  standing: Amount;
+}
+
+export function chequeStatusOf(cheque: ChequeState, today: Day): ChequeStatus {
+  if (cheque.standing === ZERO && cheque.mark !== 'bounced') return 'reversed';
+  return cheque.mark ?? (cheque.chequeDate > today ? 'post_dated' : 'to_deposit');
+}
+
+// A bank can return a cheque after crediting it, and a bounced one can be presented again.
+const nextMarks: Record<ChequeStatus, readonly ChequeMark[]> = {
+  post_dated: [],
+  to_deposit: ['deposited', 'bounced'],
+  deposited: ['cleared', 'bounced'],
+  cleared: ['bounced'],
+  bounced: ['deposited'],
+  reversed: [],
+};
+
+export function marksOffered(cheque: {
+  status: ChequeStatus;
+  standing: Amount;
+}): readonly ChequeMark[] {
+  return cheque.standing === ZERO ? [] : nextMarks[cheque.status];
+}
+
+/** A cheque's status as it is shown beside its payment. */
+export function describeClearing(status: ChequeStatus): string {
+  const uncleared = status === 'post_dated' || status === 'to_deposit' || status === 'deposited';
+  return uncleared ? `${chequeStatusLabels[status]}, uncleared` : chequeStatusLabels[status];
+}
+
+/** Banks honour a cheque for three months from its date. */
+export function oldestChequeDate(today: Day): Day {
+  return fromLocalDate(addMonths(toLocalDate(today), -3));
+}

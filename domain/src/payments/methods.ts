@@ -1,0 +1,22 @@
+import { sumOf, type Amount } from '../money/amount';
+
+export const methods = ['cash', 'upi', 'card', 'cheque'] as const;
+export type Method = (typeof methods)[number];
+
+export const methodLabels: Record<Method, string> = {
+  cash: 'Cash',
+  upi: 'UPI',
+  card: 'Card',
+  cheque: 'Cheque',
+};
+
+export type ByMethod = Record<Method, Amount>;
+
+export function totalOf(lines: readonly { amount: Amount }[]): Amount {
+  return sumOf(lines.map((line) => line.amount));
+}
+
+export function totalsByMethod(lines: readonly { method: Method; amount: Amount }[]): ByMethod {
+  const total = (method: Method): Amount => totalOf(lines.filter((line) => line.method === method));
+  return { cash: total('cash'), upi: total('upi'), card: total('card'), cheque: total('cheque') };
+}

@@ -6,6 +6,8 @@ export interface Mail {
 
 export interface MailSender {
   send(mail: Mail): Promise<void>;
+  /** Rejects while mail cannot be sent. A sender that is always ready needs none. */
+  check?(): Promise<void>;
 }
 
 export interface Sms {

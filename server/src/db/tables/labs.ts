@@ -1,6 +1,7 @@
 import { roles } from '@vialdesk/domain/permissions';
-import type { NotNull } from 'drizzle-orm';
-import { boolean, index, integer, numeric, pgTable, text } from 'drizzle-orm/pg-core';
+import { sql, type NotNull } from 'drizzle-orm';
+import { boolean, index, integer, numeric, pgTable, text, uniqueIndex } from 'drizzle-orm/pg-core';
+import { accounts } from './accounts';
 import { instant, randomId, type TextColumn } from './columns';
 
 export const labs = pgTable('labs', {
@@ -29,13 +30,26 @@ export const staff = pgTable(
   {
     id: randomId(),
     labId: labId(),
-    authSubject: text().notNull(),
+    authSubject: text()
+      .notNull()
+      .references(() => accounts.id),
     name: text().notNull(),
     role: text({ enum: roles }).notNull(),
     active: boolean().notNull().default(true),
     pushToken: text(),
+    email: text(),
+    phone: text(),
     qualification: text(),
     registrationNo: text(),
   },
-  (table) => [index('staff_by_lab').on(table.labId)],
+  (table) => [
+    index('staff_by_lab').on(table.labId),
+    uniqueIndex('staff_by_account').on(table.authSubject),
+    uniqueIndex('staff_active_email')
+      .on(table.email)
+      .where(sql`active`),
+    uniqueIndex('staff_active_phone')
+      .on(table.phone)
+      .where(sql`active`),
+  ],
 );

@@ -1,0 +1,12 @@
+import { inspectPdf } from './documents/inspect';
+
+/** Everything that reads or draws a PDF. It runs on a worker thread, so no request waits for it. */
+const jobs = {
+  inspect: inspectPdf,
+};
+
+export type Jobs = typeof jobs;
+
+export default function runJob(task: { job: keyof Jobs; input: never }): Promise<unknown> {
+  return jobs[task.job](task.input);
+}

@@ -1,5 +1,6 @@
+import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { openSync, type Font } from 'fontkit';
+import { create, type Font } from 'fontkit';
 
 const { resolve } = createRequire(import.meta.url);
 
@@ -27,13 +28,15 @@ export interface Run {
 
 const scriptTests = SCRIPTS.map((script) => [script, RegExp(`\\p{sc=${script}}`, 'u')] as const);
 const graphemes = new Intl.Segmenter('en', { granularity: 'grapheme' });
+const paths: Record<string, string> = {};
 const opened = new Map<Family, Font>();
 
 export function fontFile(family: Family, bold = false): string {
   const suffix = family === 'Latin' ? '' : family;
   const weight = bold && family !== 'Math' ? '700Bold' : '400Regular';
   const folder = `@expo-google-fonts/noto-sans${suffix && `-${suffix.toLowerCase()}`}`;
-  return resolve(`${folder}/${weight}/NotoSans${suffix}_${weight}.ttf`);
+  const file = `${folder}/${weight}/NotoSans${suffix}_${weight}.ttf`;
+  return (paths[file] ??= resolve(file));
 }
 
 /** What a reader sees as single letters: a conjunct with its vowel sign is one. */
@@ -42,7 +45,7 @@ export function lettersOf(text: string): string[] {
 }
 
 function covers(family: Family, letter: string): boolean {
-  if (!opened.has(family)) opened.set(family, openSync(fontFile(family)) as Font);
+  if (!opened.has(family)) opened.set(family, create(readFileSync(fontFile(family))) as Font);
   return opened.get(family)!.hasGlyphForCodePoint(letter.codePointAt(0)!);
 }
 

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { space, type Tone } from '@/constants/theme';
+import type { IconName } from './Icon';
+import { IconDisc } from './IconDisc';
+import { Text } from './Text';
+
+export interface DialogContent {
+  title: string;
+  message?: string;
+  icon?: IconName;
+  tone?: Tone;
+  children?: ReactNode;
+}
+
+export function DialogBody({ title, message, icon, tone, children }: DialogContent): ReactNode {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      alwaysBounceVertical={false}
+      contentContainerStyle={styles.body}
+    >
+      <View style={styles.head}>
+        {icon && <IconDisc name={icon} tone={tone} size={56} />}
+        <Text role="heading" aria-level={2} variant="figure" align="center">
+          {title}
+        </Text>
+        {message ? (
+          <Text colour="inkSoft" align="center">
+            {message}
+          </Text>
+        ) : null}
+      </View>
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { gap: space.md, paddingHorizontal: space.lg, paddingVertical: 20 },
+  head: { alignItems: 'center', gap: space.sm },
+});

@@ -1,0 +1,9 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colours } from '@/constants/theme';
+
+export function Divider(): ReactNode {
+  return <View style={styles.line} />;
+}
+
+const styles = StyleSheet.create({ line: { height: 1, backgroundColor: colours.hairline } });

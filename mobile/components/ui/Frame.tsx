@@ -1,0 +1,69 @@
+import type { ReactNode, Ref } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colours, space } from '@/constants/theme';
+import { column } from './column';
+import { usePullToRefresh } from './usePullToRefresh';
+
+export interface FrameProps {
+  header?: ReactNode;
+  /** Stays at the foot, above the keyboard. */
+  footer?: ReactNode;
+  backdrop?: ReactNode;
+  /** False lets the children fill the frame and scroll by themselves. */
+  scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  centred?: boolean;
+  /** A tab bar below already keeps clear of the home bar. */
+  aboveTabs?: boolean;
+  onRefresh?: () => unknown;
+  children?: ReactNode;
+}
+
+export function Frame(props: FrameProps): ReactNode {
+  const {
+    header,
+    footer,
+    backdrop,
+    scroll = true,
+    scrollRef,
+    centred,
+    aboveTabs,
+    children,
+  } = props;
+  const insets = useSafeAreaInsets();
+  const refreshControl = usePullToRefresh(props.onRefresh);
+  const homeBar = aboveTabs ? 0 : insets.bottom;
+
+  return (
+    // Android draws edge to edge and does not resize for the keyboard, so both systems need padding.
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-homeBar} style={styles.frame}>
+      {backdrop ? <View style={StyleSheet.absoluteFill}>{backdrop}</View> : null}
+      {header ?? <View style={{ height: insets.top }} />}
+      <View style={styles.body}>
+        {scroll ? (
+          <ScrollView
+            ref={scrollRef}
+            tabIndex={centred ? undefined : 0}
+            keyboardShouldPersistTaps="handled"
+            refreshControl={refreshControl}
+            contentContainerStyle={[column, styles.content, centred && styles.centred]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          children
+        )}
+      </View>
+      <View style={[{ paddingBottom: homeBar }, Boolean(footer) && styles.footer]}>{footer}</View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, backgroundColor: colours.page, overflow: 'hidden' },
+  body: { flex: 1 },
+  content: { flexGrow: 1, paddingTop: space.md, paddingBottom: space.xl },
+  centred: { justifyContent: 'center' },
+  footer: { backgroundColor: colours.surface },
+});

@@ -1,0 +1,14 @@
+import { createContext } from 'react';
+import type { Nav } from '@/types/navigation';
+
+/** Where a screen is being shown. */
+export interface Place {
+  title: string;
+  isTab: boolean;
+  /** The record that is open beside this list. */
+  openId?: string;
+}
+
+export const PlaceContext = createContext<Place>({ title: 'Vialdesk', isTab: false });
+
+export const NavContext = createContext<Nav | null>(null);

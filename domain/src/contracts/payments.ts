@@ -24,6 +24,19 @@ export const MAX_MONEY_NOTE = 300;
 
 export const reasonBody = z.object({ reason: textIn(MAX_MONEY_NOTE, 'Give a reason.') });
 
+export const tallySchema = z.object({ count: z.number().int(), amount: amountOut });
+export type Tally = z.infer<typeof tallySchema>;
+
+export const byMethodSchema = z.object({
+  cash: amountOut,
+  upi: amountOut,
+  card: amountOut,
+  cheque: amountOut,
+});
+
+export const namedOrderSchema = z.object({ orderId: z.string(), patientName: z.string() });
+export type NamedOrder = z.infer<typeof namedOrderSchema>;
+
 const instrumentOut = {
   method: z.enum(methods),
   reference: z.string().nullable(),
@@ -58,9 +71,7 @@ export const receiptSchema = z
     total: amountOut.describe('As first issued, before any reversal'),
     change: amountOut,
     orders: z.array(
-      z.object({
-        orderId: z.string(),
-        patientName: z.string(),
+      namedOrderSchema.extend({
         amount: amountOut,
         balanceLeft: amountOut.describe('Just after this collection'),
       }),
@@ -163,7 +174,7 @@ export const unappliedSchema = z
     amount: amountOut,
     remaining: amountOut.describe('What the owner has yet to settle'),
     ...instrumentOut,
-    meantFor: z.array(z.object({ orderId: z.string(), patientName: z.string() })),
+    meantFor: z.array(namedOrderSchema),
     refusal: z.string().nullable().describe('Why it could not be applied'),
     collectorId: z.string(),
     collectorName: z.string(),

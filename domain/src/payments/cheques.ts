@@ -1,6 +1,7 @@
 import { addMonths } from 'date-fns/addMonths';
-import { fromLocalDate, toLocalDate, type Day } from '../calendar';
+import { formatDay, fromLocalDate, toLocalDate, type Day } from '../calendar';
 import { ZERO, type Amount } from '../money/amount';
+import { Refusal } from '../refusal';
 
 /** What staff record about a cheque after taking it. */
 export const chequeMarks = ['deposited', 'cleared', 'bounced'] as const;
@@ -40,17 +41,34 @@ const nextMarks: Record<ChequeStatus, readonly ChequeMark[]> = {
   reversed: [],
 };
 
-export function marksOffered(cheque: {
-  status: ChequeStatus;
-  standing: Amount;
-}): readonly ChequeMark[] {
+type Registered = Omit<ChequeState, 'mark'> & { status: ChequeStatus };
+
+export function marksOffered(cheque: Registered): readonly ChequeMark[] {
   return cheque.standing === ZERO ? [] : nextMarks[cheque.status];
+}
+
+export function whyNotMarkable(cheque: Registered, mark: ChequeMark): Refusal | null {
+  if (marksOffered(cheque).includes(mark)) return null;
+  const obstacles: Record<ChequeStatus, string> = {
+    post_dated: `is dated ${formatDay(cheque.chequeDate)}`,
+    to_deposit: 'has not been deposited',
+    deposited: 'is with the bank',
+    cleared: 'has cleared',
+    bounced: 'has bounced',
+    reversed: 'was reversed',
+  };
+  const obstacle = obstacles[cheque.standing === ZERO ? 'reversed' : cheque.status];
+  return new Refusal('CONFLICT', `This cheque ${obstacle}, so it cannot be marked ${mark} now.`);
+}
+
+export function isUncleared(status: ChequeStatus): boolean {
+  return status === 'post_dated' || status === 'to_deposit' || status === 'deposited';
 }
 
 /** A cheque's status as it is shown beside its payment. */
 export function describeClearing(status: ChequeStatus): string {
-  const uncleared = status === 'post_dated' || status === 'to_deposit' || status === 'deposited';
-  return uncleared ? `${chequeStatusLabels[status]}, uncleared` : chequeStatusLabels[status];
+  if (status === 'post_dated') return 'Post-dated, uncleared';
+  return isUncleared(status) ? 'Uncleared' : chequeStatusLabels[status];
 }
 
 /** Banks honour a cheque for three months from its date. */

@@ -70,3 +70,15 @@ export function describeInstrument(instrument: Instrument): string {
     .filter(Boolean)
     .join(' · ');
 }
+
+/** Only the details that belong to the method, so that nothing typed under another is kept. */
+export function instrumentOf(tender: Instrument): Required<Instrument> {
+  const { method } = tender;
+  return {
+    method,
+    reference: tender.reference || null,
+    cardLast4: (method === 'card' && tender.cardLast4) || null,
+    chequeNo: (method === 'cheque' && tender.chequeNo) || null,
+    chequeDate: (method === 'cheque' && tender.chequeDate) || null,
+  };
+}

@@ -5,7 +5,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import { statement, type Db } from '../db/database';
 import { cheques, payments } from '../db/tables/payments';
 
-export type PaymentRow = typeof payments.$inferSelect;
+export type PaymentRow = Omit<typeof payments.$inferSelect, 'position'>;
 
 export interface PaymentEntry {
   payment: PaymentRow;

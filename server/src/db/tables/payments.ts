@@ -1,4 +1,6 @@
-import { chequeMarks, type ChequeMark } from '@vialdesk/domain/payments/cheques';
+import type { Cheque } from '@vialdesk/domain/contracts/cheques';
+import type { NamedOrder } from '@vialdesk/domain/contracts/payments';
+import { chequeMarks } from '@vialdesk/domain/payments/cheques';
 import { methods } from '@vialdesk/domain/payments/methods';
 import { unappliedOutcomes } from '@vialdesk/domain/payments/unapplied';
 import { sql } from 'drizzle-orm';
@@ -17,18 +19,6 @@ import {
 } from 'drizzle-orm/pg-core';
 import { instant, randomId, rupees } from './columns';
 import { labId } from './labs';
-
-export interface NamedOrder {
-  orderId: string;
-  patientName: string;
-}
-
-export interface ChequeEvent {
-  mark: ChequeMark;
-  at: string;
-  staffName: string;
-  note: string | null;
-}
 
 /** What was taken, by whom and when. */
 const takenMoney = {
@@ -105,7 +95,7 @@ export const cheques = pgTable(
     amount: rupees().notNull(),
     standing: rupees().notNull(),
     mark: text({ enum: chequeMarks }),
-    history: jsonb().$type<ChequeEvent[]>().notNull().default([]),
+    history: jsonb().$type<Cheque['history']>().notNull().default([]),
     orders: jsonb().$type<NamedOrder[]>().notNull(),
   },
   (table) => [index('cheques_by_mark').on(table.labId, table.mark, table.chequeDate, table.id)],

@@ -5,6 +5,8 @@ import type { Nav } from '@/types/navigation';
 export interface Place {
   title: string;
   isTab: boolean;
+  /** A list in its own pane on a wide screen. */
+  isBeside?: boolean;
   /** The record that is open beside this list. */
   openId?: string;
 }

@@ -56,6 +56,8 @@ export interface PdfViewProps {
 }
 
 export interface Links {
+  /** What every screen's path starts with, such as `/app`. */
+  basePath: string;
   /** The link that the app was last opened with. */
   latest(): string | null;
   /** Drops that link, so that the next person to sign in starts at Home. */

@@ -1,0 +1,88 @@
+import { millisecondsInHour } from 'date-fns/constants';
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
+import {
+  launchImageLibraryAsync,
+  UIImagePickerPreferredAssetRepresentationMode as Representation,
+} from 'expo-image-picker';
+import { shareAsync } from 'expo-sharing';
+import type { Picked, SharedFile } from '@/types/device';
+import { downloadFailed } from '../downloadFailed';
+
+const SHARED = 'Shared';
+/** The folders of the cache that hold patients' files. The pickers name their own. */
+const FOLDERS = [SHARED, 'DocumentPicker', 'ImagePicker'];
+
+const appleTypes = {
+  'text/csv': 'public.comma-separated-values-text',
+  'application/pdf': 'com.adobe.pdf',
+};
+
+function remove(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
+}
+
+export function clearFiles(): void {
+  for (const folder of FOLDERS) remove(new Directory(Paths.cache, folder));
+}
+
+/** Not at once: an upload may be retried, and a mail app reads its attachment after the sheet closes. */
+function removeLater(file: File): void {
+  setTimeout(() => remove(file), millisecondsInHour);
+}
+
+export async function share(shared: SharedFile): Promise<void> {
+  const folder = new Directory(Paths.cache, SHARED);
+  folder.create({ idempotent: true });
+  const file = new File(folder, shared.name.replace(/[\\/:*?"<>|#%[\]{}^`\s]+/g, '-'));
+  remove(file);
+  removeLater(file);
+  if ('text' in shared) {
+    file.create();
+    file.write(shared.text);
+  } else {
+    await File.downloadFileAsync(shared.url, file).catch(downloadFailed);
+  }
+  const options = { mimeType: shared.type, UTI: appleTypes[shared.type], dialogTitle: shared.name };
+  await shareAsync(file.uri, options).catch((cause: unknown) => {
+    throw new Error('The share sheet could not be opened. Try again.', { cause });
+  });
+}
+
+function picked(uri: string, name: string, type: string): Picked {
+  const copy = new File(uri);
+  removeLater(copy);
+  // React Native's FormData streams a file that is described in this way.
+  const part = { uri, name, type } as unknown as Blob;
+  return { status: 'picked', file: { name, size: copy.size, part } };
+}
+
+/** The system's pickers ask for no permission beforehand. They fail when access is withheld. */
+function denied(what: 'files' | 'photos'): Picked {
+  return {
+    status: 'denied',
+    message: `Vialdesk could not open your ${what}. In the phone's Settings, choose Vialdesk and allow access to ${what}, then try again.`,
+  };
+}
+
+export async function pickPdf(): Promise<Picked> {
+  // Files from messaging apps and analysers often have no type. The server checks the content.
+  const type = ['application/pdf', 'application/octet-stream'];
+  const result = await getDocumentAsync({ type, copyToCacheDirectory: true }).catch(() => null);
+  if (!result) return denied('files');
+  const asset = result.assets?.[0];
+  return asset ? picked(asset.uri, asset.name, 'application/pdf') : { status: 'cancelled' };
+}
+
+export async function pickPhoto(): Promise<Picked> {
+  const result = await launchImageLibraryAsync({
+    mediaTypes: ['images'],
+    quality: 0.8,
+    // Has an iPhone hand over a JPEG instead of HEIC.
+    preferredAssetRepresentationMode: Representation.Compatible,
+  }).catch(() => null);
+  if (!result) return denied('photos');
+  const asset = result.assets?.[0];
+  if (!asset) return { status: 'cancelled' };
+  return picked(asset.uri, asset.fileName ?? 'photo.jpg', asset.mimeType ?? 'image/jpeg');
+}

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { describeChange } from './audit-words';
 import { readGstin } from './gstin';
 import { readIdentifier } from './identifier';
 import { readUpiId } from './upi-id';
@@ -52,4 +53,14 @@ test('a UPI ID is told from an email address or a bare number', () => {
   for (const typed of ['lab@gmail.com', '9845000000', 'lab@bank&am=1', 'sun rise@bank']) {
     expect(readUpiId(typed).ok).toBe(false);
   }
+});
+
+test.each([
+  ['added', null, 'frontdesk', 'Added as Front desk'],
+  ['role', 'technician', 'owner', 'Role changed from Technician to Owner'],
+  ['active', 'false', 'true', 'Reactivated'],
+  ['phone', null, '+919845000000', 'Phone set to +91 98450 00000'],
+  ['upiId', 'lab@bank', null, 'UPI ID removed (it was lab@bank)'],
+])('a logged change of %s reads as plain words', (field, before, after, words) => {
+  expect(describeChange({ field, before, after })).toBe(words);
 });

@@ -33,3 +33,7 @@ export function readIdentifier(typed: string): Reading<string> {
 export function formatPhone(phone: string): string {
   return parsePhoneNumberFromString(phone)?.formatInternational() ?? phone;
 }
+
+export function formatIdentifier(identifier: string): string {
+  return isEmail(identifier) ? identifier : formatPhone(identifier);
+}

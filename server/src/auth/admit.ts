@@ -1,6 +1,7 @@
 import { hash, timingSafeEqual } from 'node:crypto';
 import { headerNames, type Endpoint } from '@vialdesk/domain/contracts/endpoint';
 import { idIn } from '@vialdesk/domain/contracts/fields';
+import { queueable } from '@vialdesk/domain/contracts/queueable';
 import { can, roleLabels } from '@vialdesk/domain/permissions';
 import { invalid, Refusal } from '@vialdesk/domain/refusal';
 import type { Deps } from '../deps';
@@ -11,10 +12,7 @@ import { findMember } from '../staff/queries';
 import { checkSignIn, signedOut } from './sessions';
 import { createAccessTokenReader } from './tokens';
 
-function isQueueable({ method, access, path }: Endpoint): boolean {
-  const work = ['answerBookings', 'runPipeline', 'collectDues'];
-  return method === 'post' && work.includes(access) && !path.includes('/report');
-}
+const queueableWrites = new Set<Endpoint>(Object.values(queueable));
 
 /**
  * The author may since have been deactivated or given another role. The work was still done, so
@@ -30,7 +28,8 @@ async function creditAuthor(
   if (!can(sender.role, 'sendForOthers')) {
     throw new Refusal('ROLE_FORBIDDEN', "Only an owner can send a colleague's items.");
   }
-  if (!isQueueable(endpoint)) throw invalid(header, "This cannot be done in a colleague's name.");
+  if (!queueableWrites.has(endpoint))
+    throw invalid(header, "This cannot be done in a colleague's name.");
   const { id, name, role } = await findMember(
     deps.db,
     sender.labId,

@@ -3,7 +3,7 @@ import { formatDay, fromLocalDate, toLocalDate } from '@vialdesk/domain/calendar
 import { endOfDay } from 'date-fns/endOfDay';
 import { startOfDay } from 'date-fns/startOfDay';
 import { useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, Platform, StyleSheet } from 'react-native';
 import { Dialog } from '@/components/ui/Dialog';
 import { Touchable } from '@/components/ui/Touchable';
 import { colours } from '@/constants/theme';

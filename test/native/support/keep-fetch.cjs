@@ -1,0 +1,2 @@
+// Expo's preset replaces fetch with one that needs native code.
+globalThis.nodeFetch = globalThis.fetch;

@@ -1,0 +1,73 @@
+import { refreshTokens, type Tokens } from '@vialdesk/domain/contracts/auth';
+import type { Api } from '../http/api';
+import { asCallError, CallError } from '../http/errors';
+
+/** One sign-in's tokens. Nothing made for one staff member can ever use another's. */
+export interface Credentials {
+  /** Runs a request, and runs it once more with a renewed token if the first has expired. */
+  withToken<T>(request: (token: string) => Promise<T>): Promise<T>;
+  /** Refuses every later request, and answers with the refresh token to revoke. */
+  close(): string;
+}
+
+interface Events {
+  renewed(tokens: Tokens): Promise<void>;
+  /** The server no longer accepts this sign-in. */
+  ended(notice: string): void;
+  roleChanged(): void;
+}
+
+const EXPIRED = 'Your session has expired. Sign in again.';
+
+export function createCredentials(publicApi: Api, first: Tokens, on: Events): Credentials {
+  let tokens = first;
+  let renewal: Promise<void> | null = null;
+  let isClosed = false;
+
+  function currentToken(): string {
+    if (isClosed) throw new CallError({ code: 'UNAUTHENTICATED', message: EXPIRED }, 401);
+    return tokens.accessToken;
+  }
+
+  async function renew(): Promise<void> {
+    try {
+      const body = { refreshToken: tokens.refreshToken };
+      const next = await publicApi.call(refreshTokens, { body });
+      if (!isClosed) await on.renewed(next);
+      tokens = next;
+    } catch (error) {
+      if (asCallError(error).status === 401 && !isClosed) on.ended(EXPIRED);
+      throw error;
+    } finally {
+      renewal = null;
+    }
+  }
+
+  async function attempt<T>(request: (token: string) => Promise<T>): Promise<T> {
+    const token = currentToken();
+    try {
+      return await request(token);
+    } catch (error) {
+      if (asCallError(error).status !== 401) throw error;
+      if (currentToken() === token) {
+        renewal ??= renew();
+        await renewal;
+      }
+      return request(currentToken());
+    }
+  }
+
+  return {
+    withToken: (request) =>
+      attempt(request).catch((thrown: unknown) => {
+        const error = asCallError(thrown);
+        if (error.barsAccount && !isClosed) on.ended(error.message);
+        if (error.code === 'ROLE_FORBIDDEN' && !isClosed) on.roleChanged();
+        throw error;
+      }),
+    close() {
+      isClosed = true;
+      return tokens.refreshToken;
+    },
+  };
+}

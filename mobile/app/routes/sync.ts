@@ -1,5 +1,6 @@
 import type { Routes } from '@/types/route';
-import { Unbuilt } from './Unbuilt';
+import { NotificationsScreen } from '../(details)/NotificationsScreen';
+import { SyncTrayScreen } from '../(details)/SyncTrayScreen';
 
 export type SyncParams = {
   Notifications: undefined;
@@ -11,7 +12,7 @@ export const syncRoutes: Routes<SyncParams> = {
     path: 'notifications',
     title: 'Notifications',
     ability: 'seeWork',
-    screen: Unbuilt,
+    screen: NotificationsScreen,
   },
-  SyncTray: { path: 'sync', title: 'Unsent items', ability: 'seeWork', screen: Unbuilt },
+  SyncTray: { path: 'sync', title: 'Unsent items', ability: 'seeWork', screen: SyncTrayScreen },
 };

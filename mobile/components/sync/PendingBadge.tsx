@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react';
+import { Badge } from '@/components/ui/Badge';
+
+export function PendingBadge(): ReactNode {
+  return <Badge tone="info" icon="sync" label="Pending sync" />;
+}

@@ -73,7 +73,9 @@ export const receiptSchema = z
     orders: z.array(
       namedOrderSchema.extend({
         amount: amountOut,
-        balanceLeft: amountOut.describe('Just after this collection'),
+        balanceLeft: amountOut.describe(
+          'Just after this collection, plus any of it since reversed',
+        ),
       }),
     ),
     payments: z.array(paymentSchema).describe('One for each order and method, then any reversals'),

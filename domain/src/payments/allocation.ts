@@ -1,5 +1,5 @@
 import type { Day } from '../calendar';
-import { exceeds, minus, sumOf, ZERO, type Amount } from '../money/amount';
+import { exceeds, formatRupees, minus, sumOf, ZERO, type Amount } from '../money/amount';
 import type { Refusal } from '../refusal';
 import { balanceOf, whyChequeIsStale, whyNotPayable, type Billed, type Payable } from './limits';
 import { totalOf, totalsByMethod } from './methods';
@@ -84,4 +84,11 @@ export function whyNotCollectable(
     }),
   ];
   return objections.find((objection) => objection !== null) ?? null;
+}
+
+/** Why these orders cannot take this much between them. */
+export function whyOverDue(total: Amount, orders: readonly Billed[]): string | null {
+  const due = sumOf(orders.map(balanceOf));
+  if (!exceeds(total, due)) return null;
+  return `${formatRupees(total)} is more than the balance of ${formatRupees(due)}.`;
 }

@@ -1,4 +1,4 @@
-import { sumOf, type Amount } from '../money/amount';
+import { formatRupees, sumOf, ZERO, type Amount } from '../money/amount';
 
 export const methods = ['cash', 'upi', 'card', 'cheque'] as const;
 export type Method = (typeof methods)[number];
@@ -19,4 +19,12 @@ export function totalOf(lines: readonly { amount: Amount }[]): Amount {
 export function totalsByMethod(lines: readonly { method: Method; amount: Amount }[]): ByMethod {
   const total = (method: Method): Amount => totalOf(lines.filter((line) => line.method === method));
   return { cash: total('cash'), upi: total('upi'), card: total('card'), cheque: total('cheque') };
+}
+
+/** `Cash ₹950.00 · UPI ₹1,500.00`, leaving out the methods that were not used. */
+export function describeByMethod(totals: ByMethod): string {
+  return methods
+    .filter((method) => totals[method] !== ZERO)
+    .map((method) => `${methodLabels[method]} ${formatRupees(totals[method])}`)
+    .join(' · ');
 }

@@ -19,6 +19,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { instant, randomId, rupees } from './columns';
 import { labId } from './labs';
+import { orders } from './orders';
 
 /** What was taken, by whom and when. */
 const takenMoney = {
@@ -43,7 +44,9 @@ export const payments = pgTable(
     id: randomId(),
     position: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
     labId: text().notNull(),
-    orderId: text().notNull(),
+    orderId: text()
+      .notNull()
+      .references(() => orders.id),
     ...takenMoney,
     referenceKey: text(),
     chequeId: text(),

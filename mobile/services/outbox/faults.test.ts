@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sumOf } from '@vialdesk/domain/money/amount';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect } from 'vitest';
 import { drafts } from '../../../test/support/drafts';
 import { test } from '../../../test/support/fixtures';

@@ -20,10 +20,14 @@ function wordsOf(text: string): string[] {
   return plain.toLowerCase().match(/[\p{L}\p{M}]+|\p{N}+/gu) ?? [];
 }
 
+function nameWordsOf(patientName: string): string[] {
+  const words = wordsOf(patientName);
+  return TITLES.has(words[0] ?? '') ? words.slice(1) : words;
+}
+
 /** An order's ID, its patient's full name, and that name with the surname or initial moved. */
 function spellingsOf({ id, patientName }: NamedOrder): string[][] {
-  const words = wordsOf(patientName);
-  const name = TITLES.has(words[0] ?? '') ? words.slice(1) : words;
+  const name = nameWordsOf(patientName);
   if (name.join('').length < SHORTEST_NAME) return [wordsOf(id)];
   const turned = (at: number): string[] => [...name.slice(at), ...name.slice(0, at)];
   return [wordsOf(id), name, turned(-1), turned(1)];
@@ -62,4 +66,11 @@ export function whomReportNames(text: string, own: NamedOrder, recent: NamedOrde
   if (foundOf(own).some(standsAlone)) return { names: 'patient' };
   if (others[0]) return { names: 'other', order: others[0].order };
   return { names: holdsLettersOf(text, own.patientName) ? 'patient' : 'nobody' };
+}
+
+/** `M. I.` for Mrs Meera Iyer. */
+export function initialsOf(patientName: string): string {
+  return nameWordsOf(patientName)
+    .map((word) => `${[...word][0]!.toUpperCase()}.`)
+    .join(' ');
 }

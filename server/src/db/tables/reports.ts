@@ -2,12 +2,15 @@ import { reportSources } from '@vialdesk/domain/reports/versions';
 import { index, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
 import { labId, staff } from './labs';
+import { orders } from './orders';
 
 /** A version's status is not stored: `versionStatus` reads it from this row and its order's. */
 export const reportVersions = pgTable(
   'report_versions',
   {
-    orderId: text().notNull(),
+    orderId: text()
+      .notNull()
+      .references(() => orders.id),
     version: integer().notNull(),
     labId: labId(),
     key: text().notNull().unique(),

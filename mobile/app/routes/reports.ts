@@ -1,5 +1,7 @@
+import { LabelsScreen } from '@/app/(details)/LabelsScreen';
+import { ReportViewScreen } from '@/app/(details)/ReportViewScreen';
+import { ReportScreen } from '@/app/(details)/ReportScreen';
 import type { Routes } from '@/types/route';
-import { Unbuilt } from './Unbuilt';
 
 export type ReportsParams = {
   Report: { id: string };
@@ -8,12 +10,17 @@ export type ReportsParams = {
 };
 
 export const reportsRoutes: Routes<ReportsParams> = {
-  Report: { path: 'orders/:id/report', title: 'Report', ability: 'runPipeline', screen: Unbuilt },
+  Report: {
+    path: 'orders/:id/report',
+    title: 'Report',
+    ability: 'runPipeline',
+    screen: ReportScreen,
+  },
   ReportView: {
     path: 'orders/:id/report/:version',
     title: 'View report',
     ability: 'seeWork',
-    screen: Unbuilt,
+    screen: ReportViewScreen,
   },
-  Labels: { path: 'orders/:id/labels', title: 'Labels', ability: 'seeWork', screen: Unbuilt },
+  Labels: { path: 'orders/:id/labels', title: 'Labels', ability: 'seeWork', screen: LabelsScreen },
 };

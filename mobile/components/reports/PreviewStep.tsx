@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { PdfPane } from '@/components/documents/PdfPane';
+import { Screen } from '@/components/shell/Screen';
+import { ActionBar } from '@/components/ui/ActionBar';
+import { Button } from '@/components/ui/Button';
+import { column } from '@/components/ui/column';
+import { space } from '@/constants/theme';
+import { useReleaseReport, useReportPreview } from '@/hooks/useReports';
+import type { Draft } from './draft';
+import { headingOf } from './headingOf';
+
+interface Props extends Draft {
+  /** Shown in place of the preview while the order is not ready for a report. */
+  hold: ReactNode;
+  onCancel?(): void;
+}
+
+export function PreviewStep({ order, body, obstacle, hold, onCancel, ...draft }: Props): ReactNode {
+  const preview = useReportPreview(order, !hold);
+  const release = useReleaseReport();
+
+  async function send(): Promise<void> {
+    const basis = preview.data?.basis;
+    const sent = await release.send({ params: { id: order.id }, body: { ...body, basis } });
+    if (sent.ok) draft.onSent();
+    else if (sent.error.code === 'CONFLICT') await preview.refetch();
+  }
+
+  const reason = obstacle ?? (preview.data ? null : 'Waiting for the preview.');
+  const footer = (
+    <ActionBar reason={reason} error={draft.pickError ?? release.error?.message}>
+      <Button
+        variant="secondary"
+        label="Upload PDF"
+        disabled={release.isSending}
+        onPress={() => void draft.onPick()}
+      />
+      <Button label="Release report" disabled={reason !== null} onPress={send} />
+    </ActionBar>
+  );
+
+  return (
+    <Screen
+      {...headingOf(order, body.after ? `preview of version ${body.after + 1}` : 'report preview')}
+      actions={onCancel && <Button variant="link" label="Cancel" onPress={onCancel} />}
+      scroll={false}
+      footer={footer}
+    >
+      {draft.reasonField && <View style={[column, styles.reason]}>{draft.reasonField}</View>}
+      {hold || <PdfPane title="Report preview" link={preview} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ reason: { paddingTop: space.md, paddingBottom: space.sm } });

@@ -25,9 +25,16 @@ export function hintFor(
 ): string | null {
   if (param.kind !== 'numeric' || !value || !previous) return null;
   if (isNormal(param, value) && isNormal(param, previous.value)) return null;
-  const ratio = magnitudeOf(value) / magnitudeOf(previous.value);
-  if (!Number.isFinite(ratio)) return null;
-  if ([0.01, 0.1, 10, 100].some((shift) => Math.abs(ratio / shift - 1) <= NEAR))
+  const [now, then] = [magnitudeOf(value), magnitudeOf(previous.value)];
+  if ([0.01, 0.1, 10, 100].some((shift) => Math.abs(now / then / shift - 1) <= NEAR)) {
     return 'Check the decimal point';
-  return Math.abs(ratio - 1) >= LARGE_CHANGE ? 'A large change since last time' : null;
+  }
+  // Sodium never moves by half, so leaving the range by more than its width counts too.
+  const { refLow, refHigh } = param;
+  const width =
+    refLow && refHigh && isNormal(param, previous.value)
+      ? Number(refHigh) - Number(refLow)
+      : Infinity;
+  const large = Math.abs(now - then) > Math.min(Math.abs(then) * LARGE_CHANGE, width);
+  return large ? 'A large change since last time' : null;
 }

@@ -14,6 +14,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { rupees } from './columns';
 import { labId } from './labs';
+import { orders } from './orders';
 
 /** Only ever added to. An order has one entry, and its opposite if it is cancelled. */
 export const ledgerEntries = pgTable(
@@ -21,7 +22,9 @@ export const ledgerEntries = pgTable(
   {
     id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
     labId: labId(),
-    orderId: text().notNull(),
+    orderId: text()
+      .notNull()
+      .references(() => orders.id),
     kind: text({ enum: entryKinds }).notNull(),
     date: date().notNull(),
     gross: rupees().notNull(),

@@ -1,6 +1,6 @@
 import { roleLabels } from '@vialdesk/domain/permissions';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Avatar } from '@/components/ui/Avatar';
 import { Icon } from '@/components/ui/Icon';
 import { Mark } from '@/components/ui/Mark';
@@ -17,15 +17,18 @@ export function TabHeader(): ReactNode {
   const { staff, lab } = useMe();
   const nav = useNav();
   const isWide = useIsWide();
+  // The rail has the mark, and on the smallest phones the names need its room.
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < 350;
 
   return (
     <HeaderBar>
-      {!isWide && (
+      {!isWide && !isNarrow && (
         <View style={styles.mark}>
           <Mark />
         </View>
       )}
-      <View style={[styles.names, isWide && styles.besideRail]}>
+      <View style={[styles.names, (isWide || isNarrow) && styles.withoutMark]}>
         <View style={styles.lab}>
           <Text role="heading" aria-level={1} variant="title" numberOfLines={1}>
             {lab.name}
@@ -56,7 +59,7 @@ export function TabHeader(): ReactNode {
 const styles = StyleSheet.create({
   mark: { paddingLeft: space.md },
   names: { flex: 1, alignItems: 'center', paddingLeft: space.sm },
-  besideRail: { alignItems: 'flex-start', paddingLeft: space.md },
+  withoutMark: { alignItems: 'flex-start', paddingLeft: space.md },
   lab: { flexDirection: 'row', alignItems: 'center', gap: space.xs, maxWidth: '100%' },
   account: {
     width: TOUCH,

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import type { Device, Feedback } from '@/types/device';
 import type { Unsubscribe } from '@/types/push';
 import { dial } from '../dial';
@@ -15,6 +16,8 @@ function askBeforeClosing(): Unsubscribe {
 }
 
 export function browserDevice(apiUrl: string): Device {
+  // The page's security policy forbids eval, and zod's test for it would be logged as a violation.
+  z.config({ jitless: true });
   const basePath = process.env.EXPO_BASE_URL ?? '';
   return {
     apiUrl,

@@ -1,3 +1,4 @@
+/* global __dirname */
 const { fork } = require('node:child_process');
 const path = require('node:path');
 

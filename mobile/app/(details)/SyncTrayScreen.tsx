@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { Screen } from '@/components/shell/Screen';
 import { ColleagueItems } from '@/components/sync/ColleagueItems';
-import { ItemCard } from '@/components/sync/ItemCard';
 import { PendingBadge } from '@/components/sync/PendingBadge';
 import { RefusedItem } from '@/components/sync/RefusedItem';
+import { WaitingItems } from '@/components/sync/WaitingItems';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Text } from '@/components/ui/Text';
@@ -32,11 +32,9 @@ export function SyncTrayScreen(): ReactNode {
           <Text variant="detail">
             Saved on this device, and sent as soon as the server answers.
           </Text>
+          <WaitingItems items={mine.waiting} badge={<PendingBadge />} />
         </>
       )}
-      {mine.waiting.map((item) => (
-        <ItemCard key={item.id} item={item} badge={<PendingBadge />} />
-      ))}
       {colleagues.map((pile) => (
         <ColleagueItems key={pile.author.id} {...pile} />
       ))}

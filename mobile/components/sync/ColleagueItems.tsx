@@ -8,9 +8,9 @@ import { useIsSendingFor, useTrayActions } from '@/hooks/useTray';
 import type { Pile } from '@/services/outbox/tray';
 import { shortName } from '@/utils/words';
 import { describeUnsent } from './describeItem';
-import { ItemCard } from './ItemCard';
 import { PendingBadge } from './PendingBadge';
 import { RefusedItem } from './RefusedItem';
+import { WaitingItems } from './WaitingItems';
 
 export function ColleagueItems({ author, items, waiting, refused }: Pile): ReactNode {
   const maySend = useCan('sendForOthers');
@@ -37,13 +37,10 @@ export function ColleagueItems({ author, items, waiting, refused }: Pile): React
       {refused.map((one) => (
         <RefusedItem key={one.item.id} {...one} />
       ))}
-      {waiting.map((item) => (
-        <ItemCard
-          key={item.id}
-          item={item}
-          badge={isSending ? <PendingBadge /> : <Badge icon="time-outline" label="Not sent" />}
-        />
-      ))}
+      <WaitingItems
+        items={waiting}
+        badge={isSending ? <PendingBadge /> : <Badge icon="time-outline" label="Not sent" />}
+      />
     </>
   );
 }

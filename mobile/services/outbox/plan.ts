@@ -33,3 +33,8 @@ export function planJobs(items: Item[], isStuck: (item: Item) => boolean): Job[]
   const rank = ({ item }: Job): number => (lanesOf(item).some((l) => urgentLanes.has(l)) ? 0 : 1);
   return jobs.sort((one, other) => rank(one) - rank(other) || one.item.made - other.item.made);
 }
+
+/** The only waiting items that can have reached the server. */
+export function firstInLine(items: Item[]): Item[] {
+  return planJobs(items, () => false).flatMap(({ item, alertOnly }) => (alertOnly ? [] : item));
+}

@@ -2,6 +2,7 @@ import { isAffected, type Scope, type Snapshot } from '../cache/resource';
 import { within } from '../timing';
 import { findHolds } from './holds';
 import { changesOf, isMoney, type Item } from './item';
+import { firstInLine } from './plan';
 import type { Sender } from './sender';
 import type { OutboxStore } from './store';
 
@@ -46,7 +47,7 @@ export function createReconciler(outbox: OutboxStore, sender: Sender, staffId: s
         const asOf = outbox.stamp();
         const value = await fetch();
         // What the server has still not applied after the read cannot have been in it.
-        await sender.settleApplied(mine(scope).filter((item) => item.state === 'waiting'));
+        await sender.settleApplied(firstInLine(mine(scope)));
         const crossed = mine(scope).filter((item) => landedAfter(item, asOf));
         // A step drawn over an order that already holds it changes nothing. Money would.
         const isTolerable = reads >= MAX_READS && !crossed.some(isMoney);

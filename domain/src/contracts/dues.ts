@@ -37,7 +37,7 @@ export const listDues = endpoint({
     sort: z.enum(['oldest', 'newest']).default('oldest'),
   }),
   response: pageOf(dueSchema).extend({
-    totals: totalsSchema.nullable().describe('Of everything that matches, on the first page'),
+    totals: totalsSchema.nullable().describe('On the first page, unless `q` or `band` narrows it'),
   }),
   file: CSV,
 });

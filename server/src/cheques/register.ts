@@ -12,7 +12,7 @@ import { and, asc, desc, eq, gt, isNull, lte, sql, type SQL } from 'drizzle-orm'
 import { z } from 'zod';
 import type { Db } from '../db/database';
 import { cheques } from '../db/tables/payments';
-import { tallyEach } from '../dues/tally';
+import { tallyOf } from '../dues/tally';
 import { readCursor, toPage } from '../http/paging';
 
 export type ChequeRow = typeof cheques.$inferSelect;
@@ -51,6 +51,9 @@ export async function pageOfCheques(
   const [direction, beyond] = isUncleared(status) ? [asc, sql`>`] : [desc, sql`<`];
   // Sorting on `stands` puts the bounced cheques that are yet to be reversed on top.
   const sortKey = [stands, cheques.chequeDate, cheques.id];
+  const tallies = chequeStatuses.map(
+    (each) => [each, tallyOf(cheques.amount, hasStatus(each, today))] as const,
+  );
   const [rows, [totals]] = await Promise.all([
     db
       .select()
@@ -58,10 +61,7 @@ export async function pageOfCheques(
       .where(and(ofLab, hasStatus(status, today), after && sql`${sortKey} ${beyond} ${after}`))
       .orderBy(...sortKey.map((part) => direction(part)))
       .limit(limit + 1),
-    db
-      .select(tallyEach(chequeStatuses, cheques.amount, (each) => hasStatus(each, today)))
-      .from(cheques)
-      .where(ofLab),
+    db.select(Object.fromEntries(tallies)).from(cheques).where(ofLab),
   ]);
   const page = toPage(
     rows,
@@ -69,5 +69,5 @@ export async function pageOfCheques(
     (row) => [row.standing !== ZERO, row.chequeDate, row.id],
     (row) => toCheque(row, today),
   );
-  return { ...page, totals: totals! };
+  return { ...page, totals: totals as ChequesPage['totals'] };
 }

@@ -3,20 +3,20 @@ import type { Due, DuesPage, DuesQuery, DuesTotals } from '@vialdesk/domain/cont
 import type { DayRange } from '@vialdesk/domain/contracts/exports';
 import { idIn, instantIn } from '@vialdesk/domain/contracts/fields';
 import type { Amount } from '@vialdesk/domain/money/amount';
-import { ageBands, daysOfBand } from '@vialdesk/domain/payments/ageing';
+import { ageBands, daysOfBand, type AgeBand } from '@vialdesk/domain/payments/ageing';
 import { toDue, totalsOfBands } from '@vialdesk/domain/payments/dues';
 import { notFound } from '@vialdesk/domain/refusal';
-import { and, asc, desc, eq, gte, inArray, lt, sql, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { unionAll } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
-import type { Db } from '../db/database';
+import { statement, type Db } from '../db/database';
 import { orders } from '../db/tables/orders';
 import { readCursor, toPage } from '../http/paging';
 import { matching } from '../orders/search';
-import { tallyEach } from './tally';
 
 const cursorKey = z.tuple([instantIn, idIn]);
 const hasDue = sql`${orders.paid} < ${orders.amount} and ${orders.cancelledAt} is null`;
-const balance = sql`${orders.amount} - ${orders.paid}`;
+const { placeholder } = sql;
 
 const dueColumns = {
   id: orders.id,
@@ -33,19 +33,53 @@ const dueColumns = {
     where p.order_id = orders.id and c.mark = 'bounced')`,
 };
 
-function acceptedWithin({ from, to }: DayRange): SQL | undefined {
-  return and(
-    from ? gte(orders.acceptedAt, dayStart(from)) : undefined,
-    to ? lt(orders.acceptedAt, dayStart(plusDays(to, 1))) : undefined,
-  );
+/** When a range of days starts and ends, as PostgreSQL reads times. */
+function spanOf({ from, to }: DayRange): { start: string; end: string } {
+  return {
+    start: from ? dayStart(from).toISOString() : '-infinity',
+    end: to ? dayStart(plusDays(to, 1)).toISOString() : 'infinity',
+  };
 }
 
-async function totalsOf(db: Db, wanted: SQL | undefined, today: Day): Promise<DuesTotals> {
-  const [bands] = await db
-    .select(tallyEach(ageBands, balance, (band) => acceptedWithin(daysOfBand(band, today))))
-    .from(orders)
-    .where(wanted);
-  return totalsOfBands(bands!);
+function acceptedWithin({ start, end }: { start: unknown; end: unknown }): SQL {
+  return sql`${orders.acceptedAt} >= ${start} and ${orders.acceptedAt} < ${end}`;
+}
+
+// Each band is its own stretch of the index, so no row is tested to see which band it is in.
+const selectBands = statement((db) => {
+  const [first, second, ...others] = ageBands.map((band) =>
+    db
+      .select({
+        band: sql<AgeBand>`${band}::text`,
+        count: sql<number>`count(*)::int`,
+        amount: sql<Amount>`coalesce(sum(${orders.amount}) - sum(${orders.paid}), 0.00)`,
+      })
+      .from(orders)
+      .where(
+        and(
+          eq(orders.labId, placeholder('labId')),
+          hasDue,
+          acceptedWithin({
+            start: sql`greatest(${placeholder(`${band} start`)}::timestamptz, ${placeholder('start')})`,
+            end: sql`least(${placeholder(`${band} end`)}::timestamptz, ${placeholder('end')})`,
+          }),
+        ),
+      ),
+  );
+  return unionAll(first!, second!, ...others).prepare('dues_by_band');
+});
+
+async function totalsOf(db: Db, labId: string, range: DayRange, today: Day): Promise<DuesTotals> {
+  const edges = ageBands.flatMap((band) =>
+    Object.entries(spanOf(daysOfBand(band, today))).map(([edge, time]) => [
+      `${band} ${edge}`,
+      time,
+    ]),
+  );
+  const values = { labId, ...spanOf(range), ...Object.fromEntries(edges) };
+  const rows = await selectBands(db).execute(values);
+  const bands = Object.fromEntries(rows.map(({ band, ...tally }) => [band, tally]));
+  return totalsOfBands(bands as DuesTotals['bands']);
 }
 
 export async function pageOfDues(
@@ -62,8 +96,8 @@ export async function pageOfDues(
   const wanted = and(
     eq(orders.labId, labId),
     hasDue,
-    acceptedWithin(query),
-    band && acceptedWithin(daysOfBand(band, today)),
+    acceptedWithin(spanOf(query)),
+    band && acceptedWithin(spanOf(daysOfBand(band, today))),
     q ? matching(q) : undefined,
   );
 
@@ -74,7 +108,7 @@ export async function pageOfDues(
       .where(and(wanted, after && sql`${sortKey} ${beyond} ${after}`))
       .orderBy(...sortKey.map((column) => direction(column)))
       .limit(limit + 1),
-    after || query.format === 'csv' ? null : totalsOf(db, wanted, today),
+    after || q || band || query.format === 'csv' ? null : totalsOf(db, labId, query, today),
   ]);
   const page = toPage(
     rows,

@@ -14,13 +14,3 @@ export function tallyOf(amount: SQLWrapper, condition: SQL = sql`true`): TallyCo
     amount: sumWhere(amount, condition),
   };
 }
-
-/** A count and a sum for each of several groups, from one pass over the rows. */
-export function tallyEach<Group extends string>(
-  groups: readonly Group[],
-  amount: SQLWrapper,
-  conditionOf: (group: Group) => SQL | undefined,
-): Record<Group, TallyColumns> {
-  const tallies = groups.map((group) => [group, tallyOf(amount, conditionOf(group))]);
-  return Object.fromEntries(tallies);
-}

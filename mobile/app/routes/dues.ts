@@ -1,39 +1,42 @@
 import type { Routes } from '@/types/route';
-import { Unbuilt } from './Unbuilt';
+import { CashScreen } from '../(details)/CashScreen';
+import { ChequesScreen } from '../(details)/ChequesScreen';
+import { CollectionsScreen } from '../(details)/CollectionsScreen';
+import { CollectScreen } from '../(details)/CollectScreen';
+import { HandoversScreen } from '../(details)/HandoversScreen';
+import { ReceiptPdfScreen } from '../(details)/ReceiptPdfScreen';
+import { ReceiptScreen } from '../(details)/ReceiptScreen';
+import { UnappliedScreen } from '../(details)/UnappliedScreen';
+import { DuesScreen } from '../(tabs)/DuesScreen';
 
 export type DuesParams = {
   Dues: undefined;
   Collect: { id: string };
   Receipt: { id: string };
-  Cheques: undefined;
+  ReceiptPdf: { id: string };
+  Cheques: { status?: string } | undefined;
   Cash: undefined;
   Handovers: undefined;
   Unapplied: undefined;
   Collections: undefined;
 };
 
+const desk = { ability: 'collectDues' } as const;
+const owner = { ability: 'correctAccounts' } as const;
+
 export const duesRoutes: Routes<DuesParams> = {
-  Dues: { path: 'dues', title: 'Dues', ability: 'collectDues', list: true, screen: Unbuilt },
-  Collect: {
-    path: 'collect/:id',
-    title: 'Record collection',
-    ability: 'collectDues',
-    screen: Unbuilt,
-  },
-  Receipt: { path: 'receipts/:id', title: 'Receipt', ability: 'collectDues', screen: Unbuilt },
-  Cheques: { path: 'cheques', title: 'Cheques', ability: 'collectDues', screen: Unbuilt },
-  Cash: { path: 'cash', title: 'Cash in hand', ability: 'collectDues', screen: Unbuilt },
-  Handovers: { path: 'handovers', title: 'Handovers', ability: 'correctAccounts', screen: Unbuilt },
-  Unapplied: {
-    path: 'unapplied',
-    title: 'Money not applied',
-    ability: 'correctAccounts',
-    screen: Unbuilt,
-  },
+  Dues: { ...desk, path: 'dues', title: 'Dues', list: true, screen: DuesScreen },
+  Collect: { ...desk, path: 'collect/:id', title: 'Record collection', screen: CollectScreen },
+  Receipt: { ...desk, path: 'receipts/:id', title: 'Receipt', screen: ReceiptScreen },
+  ReceiptPdf: { ...desk, path: 'receipts/:id/pdf', title: 'Receipt', screen: ReceiptPdfScreen },
+  Cheques: { ...desk, path: 'cheques', title: 'Cheques', screen: ChequesScreen },
+  Cash: { ...desk, path: 'cash', title: 'Cash in hand', screen: CashScreen },
+  Handovers: { ...owner, path: 'handovers', title: 'Handovers', screen: HandoversScreen },
+  Unapplied: { ...owner, path: 'unapplied', title: 'Money not applied', screen: UnappliedScreen },
   Collections: {
     path: 'collections',
     title: 'Collections',
-    ability: 'collectDues',
-    screen: Unbuilt,
+    ability: 'seeAccounts',
+    screen: CollectionsScreen,
   },
 };

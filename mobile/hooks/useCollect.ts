@@ -1,0 +1,45 @@
+import { dayOf } from '@vialdesk/domain/calendar';
+import type { Tender } from '@vialdesk/domain/contracts/tender';
+import { shareOut, whyNotCollectable, whyOverDue } from '@vialdesk/domain/payments/allocation';
+import { totalOf } from '@vialdesk/domain/payments/methods';
+import type { ShownDue } from '@/services/dues';
+import { useClock } from './useClock';
+import { useEnqueue } from './useOutbox';
+
+export type Collect = (
+  dues: readonly ShownDue[],
+  tenders: Tender[],
+) => Promise<
+  /** Without a number, the collection is queued or its answer was lost. */
+  { ok: true; isQueued: boolean; receiptNo?: string } | { ok: false; message: string }
+>;
+
+/** Checks a collection against the balances less queued payments, then queues it. */
+export function useCollect(): Collect {
+  const enqueue = useEnqueue();
+  const clock = useClock();
+
+  return async (dues, tenders) => {
+    const total = totalOf(tenders);
+    const body = { orders: shareOut(total, dues), tenders };
+    const message =
+      whyOverDue(total, dues) ?? whyNotCollectable(body, dues, dayOf(clock.now()))?.message;
+    if (message) return { ok: false, message };
+
+    const subject = dues
+      .filter((due) => body.orders.some((share) => share.orderId === due.id))
+      .map((due) => `${due.patientName} · ${due.id}`)
+      .join(', ');
+    const outcome = await enqueue({ kind: 'collection', input: { body }, subject });
+    switch (outcome.status) {
+      case 'applied':
+        return { ok: true, isQueued: false, receiptNo: outcome.answer?.receiptNo };
+      case 'queued':
+        return { ok: true, isQueued: true };
+      case 'refused':
+        return { ok: false, message: outcome.error.message };
+      case 'unstored':
+        return { ok: false, message: outcome.message };
+    }
+  };
+}

@@ -3,9 +3,9 @@ import { can, type Ability } from '@vialdesk/domain/permissions';
 import { notFound, Refusal } from '@vialdesk/domain/refusal';
 import { reportFileName } from '@vialdesk/domain/reports/files';
 import { versionStatus, type ReportStatus } from '@vialdesk/domain/reports/versions';
-import { and, arrayContains, eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Db } from '../db/database';
-import { disposalRequests } from '../db/tables/disposals';
+import { disposalPhotos, disposalRequests } from '../db/tables/disposals';
 import { orders } from '../db/tables/orders';
 import { reportVersions } from '../db/tables/reports';
 import type { Deps } from '../deps';
@@ -42,6 +42,15 @@ async function findReport(db: Db, key: string): Promise<Report | undefined> {
   };
 }
 
+async function hasPhoto(db: Db, labId: string, key: string): Promise<boolean> {
+  const found = await db
+    .select({ key: disposalPhotos.key })
+    .from(disposalPhotos)
+    .innerJoin(disposalRequests, eq(disposalRequests.id, disposalPhotos.disposalId))
+    .where(and(eq(disposalRequests.labId, labId), eq(disposalPhotos.key, key)));
+  return found.length > 0;
+}
+
 function whyClosed({ status }: Report, purpose: LinkPurpose): string | null {
   if (status === 'withdrawn')
     return purpose === 'review' ? null : 'This report has been withdrawn.';
@@ -64,11 +73,7 @@ export async function checkMediaAccess(
 ): Promise<void> {
   const report = await findReport(db, key);
   if (!report) {
-    const photo = and(
-      eq(disposalRequests.labId, actor.labId),
-      arrayContains(disposalRequests.photoKeys, [key]),
-    );
-    if ((await db.$count(disposals, photo)) === 0) throw notFound('File');
+    if (!(await hasPhoto(db, actor.labId, key))) throw notFound('File');
     return demand(actor, 'seeDisposals');
   }
   if (report.labId !== actor.labId) throw notFound('File');

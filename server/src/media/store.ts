@@ -17,7 +17,7 @@ export interface MediaStore {
   remove(key: string): Promise<void>;
 }
 
-/** A plain file name. Keys also come from rows that the network's field tool writes. */
+/** A plain file name, so that no key can lead out of the folder. */
 const KEY = /^\w[\w-][\w.-]*$/;
 
 async function syncFolder(path: string): Promise<void> {

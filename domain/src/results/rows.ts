@@ -54,6 +54,7 @@ export function whyNoEntry(order: Order, paramKey: string, attempt = order.attem
   const tube = tubeOf(order, paramKey);
   if (!tube) return 'This order has no such parameter.';
   if (order.cancelledAt) return 'This order was cancelled.';
+  if (attempt > order.attempt) return 'This value is for a redraw that was never asked for.';
   if (tube.status === 'dropped') return `${tube.specimen} was not drawn again.`;
   if (tube.status === 'rejected' || attempt < tube.attempt) {
     return `${tube.specimen} was rejected, so its values cannot be saved.`;

@@ -7,7 +7,7 @@ import { and, desc, eq, sql } from 'drizzle-orm';
 import { unionAll } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 import { statement, type Db } from '../db/database';
-import { orders } from '../db/tables/orders';
+import { isOpen, orders } from '../db/tables/orders';
 import { readCursor, toPage } from '../http/paging';
 import { summaryColumns } from './columns';
 import { detailFields, toOrder } from './detail';
@@ -110,11 +110,13 @@ export async function pageOfOrders(
     id,
     rows: limit + 1,
   };
+  // Implied by the stage, and said so that a search for a common name reads only open orders.
+  const unfinished = query.stage && query.stage !== 'done' ? isOpen : undefined;
   const select = q
     ? db
         .select(summaryColumns)
         .from(orders)
-        .where(and(eq(orders.labId, labId), matching(q), atStage, older))
+        .where(and(eq(orders.labId, labId), matching(q), atStage, unfinished, older))
         .orderBy(desc(orders.acceptedAt), desc(orders.id))
         .limit(rowsWanted)
     : selectDay(db);

@@ -14,7 +14,7 @@ export function toWire<Row extends object>(row: Row): Wire<Row> {
   return wire as Wire<Row>;
 }
 
-export function wireValue(column: Column): SQL {
+function wireValue(column: Column): SQL {
   if (column.dataType === 'date')
     return sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
   return column.columnType === 'PgNumeric' ? sql`${column}::text` : sql`${column}`;

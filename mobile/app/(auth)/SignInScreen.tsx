@@ -14,7 +14,7 @@ export function SignInScreen(): ReactNode {
   const { notice } = useSession();
   return (
     <Frame centred backdrop={<Backdrop />}>
-      <View role="main" style={styles.column}>
+      <View style={styles.column}>
         <View style={styles.brand}>
           <Mark size={76} />
           <Text role="heading" aria-level={1} variant="display" style={styles.name}>

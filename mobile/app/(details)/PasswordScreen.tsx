@@ -56,7 +56,7 @@ export function PasswordScreen(): ReactNode {
               control={form.control}
               name="password"
               label="New password"
-              hint={`At least ${MIN_PASSWORD} characters. A few unrelated words work well.`}
+              hint={`At least ${MIN_PASSWORD} characters. A few words work well.`}
               autoComplete="new-password"
               secureTextEntry
               returnKeyType="done"

@@ -18,14 +18,14 @@ export function LabTerms({ lab }: { lab: Lab }): ReactNode {
         icon="business-outline"
         title={lab.name}
         subtitle={lab.verifiedAt && `Checked on ${formatDay(dayOf(lab.verifiedAt))}`}
-        trailing={lab.verified && <VerifiedBadge />}
+        badges={lab.verified && <VerifiedBadge />}
       />
       <KeyValue label="GSTIN" value={lab.gstin} />
       <KeyValue label="GST state code" value={lab.stateCode} />
       <KeyValue label="Commission" value={`${percent}%`} />
       <KeyValue label="Time to answer a booking" value={counted(lab.slaAcceptMinutes, 'minute')} />
       <Divider />
-      <Text variant="caption">The booking network sets these. Ask it to change them.</Text>
+      <Text variant="caption">Only the booking network can change these.</Text>
     </Card>
   );
 }

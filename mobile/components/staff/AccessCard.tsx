@@ -39,7 +39,7 @@ export function AccessCard({ member: { id, name, active } }: { member: Staff }):
           active ? (
             <Badge label="Active" tone="success" icon="checkmark-circle" />
           ) : (
-            <Badge label="Deactivated" icon="ban-outline" />
+            <Badge label="Deactivated" tone="warning" icon="ban-outline" />
           )
         }
         action={

@@ -86,7 +86,7 @@ export function StaffFields({ form, emailHint, onSubmit }: Props): ReactNode {
           control={control}
           name="qualification"
           label="Qualification"
-          placeholder="Such as MD Pathology or DMLT"
+          placeholder="Such as MD Pathology"
           autoCorrect={false}
           onNext={() => form.setFocus('registrationNo')}
         />

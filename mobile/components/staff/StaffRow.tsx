@@ -21,8 +21,8 @@ export function StaffRow({ member }: { member: Staff }): ReactNode {
       subtitle={formatIdentifier(email ?? phone ?? '')}
       badges={
         <>
-          <Badge label={roleLabels[role]} tone={active ? 'info' : 'neutral'} />
-          {!active && <Badge label="Deactivated" icon="ban-outline" />}
+          <Badge label={roleLabels[role]} />
+          {!active && <Badge label="Deactivated" tone="warning" icon="ban-outline" />}
         </>
       }
       selected={selected}

@@ -21,7 +21,7 @@ export function ColleagueItems({ author, items, waiting, refused }: Pile): React
 
   return (
     <>
-      <SectionHeading title={describeUnsent(items.length, author)} />
+      <SectionHeading title={describeUnsent(items)} />
       <Text variant="detail">
         {maySend
           ? `What you send stays ${name}'s work, and the record shows both your names.`

@@ -66,9 +66,9 @@ export function RefusedItem({ item, held }: Refused): ReactNode {
   const mayAct = useCan('sendForOthers') || isMine;
   return (
     <>
-      <ItemCard item={item} badge={<Badge tone="warning" icon="alert-circle" label="Refused" />}>
+      <ItemCard item={item} badge={<Badge icon="close-circle-outline" label="Refused" />}>
         <Banner
-          tone="neutral"
+          tone="warning"
           title={item.refusal?.message ?? ''}
           message={adviceFor(item, held)}
         />

@@ -1,5 +1,5 @@
 import { dayOf, formatTime } from '@vialdesk/domain/calendar';
-import type { ComponentProps, ReactNode } from 'react';
+import { createContext, use, type ComponentProps, type ReactNode } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { useHasPassed, useNow } from '@/hooks/useClock';
 import { useDisconnection } from '@/hooks/useConnection';
@@ -12,6 +12,9 @@ import { describePanics, describeUnsent, outageLabels } from './describeItem';
 /** An item that is sent at once must not make the screen jump under a typing finger. */
 const USUAL_SEND_MS = 4_000;
 
+/** True around the sync tray, which shows in full what the banner would count. */
+export const InTray = createContext(false);
+
 function offlineTitle(lastSyncedAt: number | null, now: number): string {
   if (lastSyncedAt === null) return 'Offline – not synced yet';
   const day = dayOf(lastSyncedAt);
@@ -21,20 +24,20 @@ function offlineTitle(lastSyncedAt: number | null, now: number): string {
 
 export function SyncBanner(): ReactNode {
   const nav = useNav();
+  const isInTray = use(InTray);
   const now = useNow(60_000);
   const offline = useDisconnection();
   const { mine, colleagues } = useTray();
   const { waiting, refused } = mine;
   const isSlow = useHasPassed(waiting[0] && Date.parse(waiting[0].doneAt) + USUAL_SEND_MS);
 
+  const theirs = colleagues.flatMap(({ items }) => items);
   const counts = [
     refused.length > 0 && `${counted(refused.length, 'item')} refused`,
     waiting.length > 0 && (offline || isSlow) && `${waiting.length} waiting to send`,
-    ...colleagues.map(({ items, author }) => describeUnsent(items.length, author)),
+    theirs.length > 0 && describeUnsent(theirs),
   ].filter(Boolean);
-  const unsentPanics = colleagues
-    .flatMap(({ items }) => items)
-    .filter((item) => item.panics?.length && !item.alerted);
+  const unsentPanics = theirs.filter((item) => item.panics?.length && !item.alerted);
   const [panic] = unsentPanics;
 
   function status(): Pick<ComponentProps<typeof Banner>, 'tone' | 'title' | 'message' | 'icon'> {
@@ -48,6 +51,7 @@ export function SyncBanner(): ReactNode {
     return { tone: 'warning', title, message };
   }
 
+  if (isInTray) return offline && <Banner flush {...status()} />;
   const openTray = (): void => nav.open('SyncTray');
   return (
     <>

@@ -9,11 +9,7 @@ export function UnsentNotice(): ReactNode {
   const unsent = useUnsent();
   if (unsent.length === 0) return null;
 
-  const authors = new Map(unsent.map(({ author }) => [author.id, author]));
-  const title = [...authors.values()]
-    .map((one) => describeUnsent(unsent.filter(({ author }) => author.id === one.id).length, one))
-    .join(' · ');
-
+  const title = describeUnsent(unsent);
   return unsent.some(needsAlert) ? (
     <Banner
       tone="panic"

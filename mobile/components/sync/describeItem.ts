@@ -53,6 +53,9 @@ export function describeItem(item: Item): string {
   }
 }
 
-export function describeUnsent(count: number, { name }: Item['author']): string {
-  return `${counted(count, 'unsent item')} from ${shortName(name)}`;
+/** `3 unsent items from Priya and Arun` */
+export function describeUnsent(items: Item[]): string {
+  const names = [...new Set(items.map(({ author }) => shortName(author.name)))];
+  const authors = [names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean).join(' and ');
+  return `${counted(items.length, 'unsent item')} from ${authors}`;
 }

@@ -90,6 +90,7 @@ export function createTransport(baseURL: string, connection: Connection): Transp
         responseType: options.asBytes ? 'arraybuffer' : 'text',
         signal: watchdog.signal,
         onUploadProgress: file && onUploadProgress,
+        onDownloadProgress: () => watchdog.allow(TIMEOUT_MS),
       })
       .catch(() => {
         throw outageError(connection.lost(watchdog.signal.aborted ? 'TIMEOUT' : 'SERVER_DOWN'));

@@ -117,14 +117,13 @@ test('dialling strips spacing, and reports a tablet that cannot call', async () 
 });
 
 test('the date field reports the day that was tapped, whatever the hour', () => {
-  const open = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => {});
   const onChange = jest.fn();
   const tapped = new Date(2027, 3, 1, 0, 10);
   render(<device.DateField label="Cheque date" value="2027-01-07" onChange={onChange} />);
 
   fireEvent.press(screen.getByRole('button', { name: 'Cheque date' }));
   if (Platform.OS === 'android') {
-    act(() => open.mock.lastCall[0].onValueChange({}, tapped));
+    act(() => DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, tapped));
   } else {
     fireEvent(screen.UNSAFE_getByProps({ display: 'inline' }), 'valueChange', {}, tapped);
     fireEvent.press(screen.getByRole('button', { name: 'Done' }));

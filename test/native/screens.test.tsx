@@ -25,7 +25,7 @@ function linkTo(name) {
   const ids = {
     bookings: lab.booking.id,
     alerts: lab.alert.id,
-    receipts: lab.payment.id,
+    receipts: encodeURIComponent(lab.payment.receiptNo),
     disposals: lab.disposal.id,
     staff: lab.staffId,
   };
@@ -63,7 +63,7 @@ test('a link survives sign-in, Back leads Home, and the next user starts afresh'
   fireEvent.press(screen.getByRole('tab', { name: 'Orders' }));
 
   await app.backend.signOut();
-  expect(keychain.size).toBe(0);
+  await waitFor(() => expect(keychain.size).toBe(0));
   await signIn(lab.logins.frontdesk);
   expect(await selectedTab()).toBe('Home');
   expect(screen.getByRole('tab', { name: 'Dues' })).toBeOnTheScreen();

@@ -12,7 +12,7 @@ export function NotForRoleScreen({ ability }: { ability: Ability }): ReactNode {
       <EmptyState
         icon="lock-closed-outline"
         title="This screen is not part of your role"
-        hint={`It is for ${allowed.join(' and ')}. If you need it for your work, ask your lab's owner.`}
+        hint={`It is for ${allowed.join(' and ')}. Ask them if you need something from it.`}
         action={{ label: 'Go to Home', onPress: () => nav.open('Home') }}
       />
     </Screen>

@@ -28,7 +28,7 @@ export function DateField({
         onBlur={() => setTyping(null)}
         onClick={(event) => event.currentTarget.showPicker?.()}
         onChange={({ target }) => {
-          if (typing !== null) setTyping(target.value);
+          if (target === document.activeElement) setTyping(target.value);
           if (target.value && target.validity.valid) onChange(target.value);
         }}
         style={{ ...cover, opacity: typing === null ? 0 : 1 }}

@@ -12,6 +12,11 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 
 // FlashList 2.0.2's own Jest setup names an export that it no longer has. This is its other half.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {

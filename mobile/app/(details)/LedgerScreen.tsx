@@ -32,11 +32,7 @@ export function LedgerScreen(): ReactNode {
         renderItem={(entry) => <LedgerRow entry={entry} />}
         header={
           <>
-            <RangePicker
-              value={range}
-              onChange={setRange}
-              presets={['thisMonth', 'lastMonth', 'thisYear']}
-            />
+            <RangePicker value={range} onChange={setRange} presets={['thisMonth', 'lastMonth']} />
             {totals && (
               <TotalsCard
                 range={range}

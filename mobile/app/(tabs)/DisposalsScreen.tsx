@@ -36,7 +36,7 @@ export function DisposalsScreen(): ReactNode {
             label="Status"
             options={optionsOf(disposalStatusLabels)}
             value={status}
-            onChange={setStatus}
+            onChange={(chosen) => setStatus(chosen)}
           />
         }
         empty={

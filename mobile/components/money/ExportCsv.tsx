@@ -24,8 +24,7 @@ export function ExportCsv<E extends Exportable>({ endpoint, query, compact }: Pr
     <Button
       label="Export CSV"
       icon="share-outline"
-      variant={compact ? 'secondary' : 'primary'}
-      compact={compact}
+      variant={compact ? 'link' : 'primary'}
       onPress={exportRange}
     />
   );

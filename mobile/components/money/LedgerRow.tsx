@@ -14,7 +14,7 @@ export function LedgerRow({ entry }: { entry: LedgerEntry }): ReactNode {
   return (
     <Row
       title={entry.patientName}
-      subtitle={`${entry.orderId} · ${formatDay(entry.date)}`}
+      subtitle={`${entry.orderId} · ${formatDay(entry.date).replaceAll(' ', '\u00a0')}`}
       badges={
         kind === 'cancellation' && <Badge icon="close-circle" label={entryKindLabels[kind]} />
       }

@@ -38,6 +38,7 @@ export function RangePicker({ value, onChange, presets }: Props): ReactNode {
     <Stack>
       <Choices
         label="Date range"
+        layout={presets.length > 2 ? 'scroll' : 'segments'}
         options={[...presets, 'dates' as const].map((name) => ({
           value: name,
           label: labels[name],

@@ -84,13 +84,3 @@ export async function pageOfDisposals(
 export async function countPendingDisposals(db: Db, labId: string): Promise<number> {
   return db.$count(requests, and(eq(requests.labId, labId), eq(requests.status, 'pending')));
 }
-
-/** The lab whose request holds this photo, or null if the key is no photo's. */
-export async function labOfPhoto(db: Db, key: string): Promise<string | null> {
-  const [found] = await db
-    .select({ labId: requests.labId })
-    .from(photos)
-    .innerJoin(requests, eq(requests.id, photos.disposalId))
-    .where(eq(photos.key, key));
-  return found?.labId ?? null;
-}

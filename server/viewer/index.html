@@ -4,6 +4,7 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Document · Vialdesk</title>
+    <link rel="icon" href="data:," />
     <link rel="stylesheet" href="pdfjs/legacy/web/pdf_viewer.css" />
     <link rel="stylesheet" href="viewer.css" />
     <script type="module" src="viewer.js"></script>

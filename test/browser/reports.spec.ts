@@ -35,7 +35,8 @@ test("another patient's PDF goes through only once it is confirmed", async ({ la
   const { id } = await lab.order({}, 'qc');
   await lab.order({ patientName: 'Ravi K' });
   const page = await phoneOf(lab.technician, `orders/${id}/report`);
-  await pick(page, 'Upload PDF', 'ravi.pdf', await pdfSaying('Patient: Ravi K'));
+  const pdf = await pdfSaying('Patient: Ravi K');
+  await pick(page, 'Upload PDF', 'ravi.pdf', pdf);
 
   await button(page, 'Upload report').click();
   await expect(page.getByText('Is this Meera Iyer’s report?')).toBeVisible();
@@ -43,7 +44,8 @@ test("another patient's PDF goes through only once it is confirmed", async ({ la
   await expect(page.getByRole('alert')).toContainText('seems to be for Ravi K');
   expect((await lab.owner.ok.get(`/orders/${id}`)).stage).toBe('qc');
 
-  await button(page, 'Retry upload').click();
+  await pick(page, 'Choose another PDF', 'ravi.pdf', pdf);
+  await button(page, 'Upload report').click();
   await button(page, 'Upload anyway').click();
   await expect(page.getByText('uploaded here after a warning')).toBeVisible();
 });

@@ -24,8 +24,8 @@ interface Props extends Draft {
 export function UploadStep({ order, body, obstacle, file, onCancel, ...draft }: Props): ReactNode {
   const upload = useUploadReport();
   const { error, isSending, progress } = upload;
-  const fileFault =
-    file.size > MAX_REPORT_BYTES ? REPORT_TOO_LARGE : error?.field === 'file' && error.message;
+  const isWrongFile = error?.field === 'file' || error?.code === 'REPORT_MISMATCH';
+  const fileFault = file.size > MAX_REPORT_BYTES ? REPORT_TOO_LARGE : isWrongFile && error.message;
 
   async function send(confirmed: boolean): Promise<void> {
     const input = { params: { id: order.id }, body: { ...body, confirm: String(confirmed) } };

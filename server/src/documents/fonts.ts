@@ -28,15 +28,15 @@ export interface Run {
 
 const scriptTests = SCRIPTS.map((script) => [script, RegExp(`\\p{sc=${script}}`, 'u')] as const);
 const graphemes = new Intl.Segmenter('en', { granularity: 'grapheme' });
-const paths: Record<string, string> = {};
-const opened = new Map<Family, Font>();
+const opened: Record<string, Font> = {};
 
-export function fontFile(family: Family, bold = false): string {
+/** Parsed once for all documents, since that is most of the cost of drawing one. */
+export function fontOf(family: Family, bold = false): Font {
   const suffix = family === 'Latin' ? '' : family;
   const weight = bold && family !== 'Math' ? '700Bold' : '400Regular';
   const folder = `@expo-google-fonts/noto-sans${suffix && `-${suffix.toLowerCase()}`}`;
   const file = `${folder}/${weight}/NotoSans${suffix}_${weight}.ttf`;
-  return (paths[file] ??= resolve(file));
+  return (opened[file] ??= create(readFileSync(resolve(file))) as Font);
 }
 
 /** What a reader sees as single letters: a conjunct with its vowel sign is one. */
@@ -45,8 +45,7 @@ export function lettersOf(text: string): string[] {
 }
 
 function covers(family: Family, letter: string): boolean {
-  if (!opened.has(family)) opened.set(family, create(readFileSync(fontFile(family))) as Font);
-  return opened.get(family)!.hasGlyphForCodePoint(letter.codePointAt(0)!);
+  return fontOf(family).hasGlyphForCodePoint(letter.codePointAt(0)!);
 }
 
 function familyOf(letter: string): Family {

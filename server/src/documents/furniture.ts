@@ -1,5 +1,5 @@
 import { colours, FOOT, MARGIN, onEveryPage, rule, type Pdf } from './pdf';
-import { writeText } from './text';
+import { measureText, writeText } from './text';
 
 export interface Letterhead {
   name: string;
@@ -25,7 +25,9 @@ export function drawLetterhead(pdf: Pdf, lab: Letterhead): number {
   const full = pdf.page.width - 2 * MARGIN;
   const width = full - CONTACT_WIDTH - 12;
   const small = { size: 8, colour: colours.soft };
-  const title = { width, size: Math.round(full / 50) + 10, minSize: 11, maxLines: 2, bold: true };
+  const large = { width, size: Math.round(full / 50) + 10, bold: true };
+  const isLong = measureText(pdf, lab.name, { ...large, width: Infinity }).width > width;
+  const title = isLong ? { ...large, size: large.size * 0.7 } : large;
 
   let left = MARGIN - 6;
   left += writeText(pdf, lab.name, MARGIN, left, title);

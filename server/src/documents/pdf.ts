@@ -1,6 +1,5 @@
 import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
-import { fontFile } from './fonts';
 
 export type Pdf = PDFKit.PDFDocument;
 
@@ -45,7 +44,6 @@ export function makePdf(options: PdfOptions, draw: (pdf: Pdf) => void): Promise<
     bufferPages: true,
     pdfVersion: '1.7',
     lang: 'en-IN',
-    font: fontFile('Latin'),
     info: { Title: title, Author: author, Creator: 'Vialdesk', CreationDate: new Date(at) },
   });
   draw(pdf);

@@ -1,4 +1,4 @@
-import { fontFile, lettersOf, runsOf, type Run } from './fonts';
+import { fontOf, lettersOf, runsOf, type Run } from './fonts';
 import { colours, type Pdf } from './pdf';
 
 export interface TextStyle {
@@ -23,7 +23,8 @@ const SHRINK_STEP = 0.5;
 const ALIGNMENT = { left: 0, center: 0.5, right: 1 };
 
 function select(pdf: Pdf, { family }: Run, face: Face): PDFKit.Mixins.TextOptions {
-  pdf.font(fontFile(family, face.bold), face.size);
+  // pdfkit takes a parsed font, which its published types do not say yet.
+  pdf.font(fontOf(family, face.bold) as never, face.size);
   // Given a list of features, pdfkit shapes the run whole rather than word by word.
   const features = family === 'Arabic' ? [] : undefined;
   return { features, lineBreak: false, baseline: 'alphabetic' };

@@ -15,7 +15,7 @@ import { findLab } from '../labs/queries';
 import { signLink, type Download } from '../media/links';
 import { readOrder } from '../orders/detail';
 import { findMember } from '../staff/queries';
-import { addVersion, answerWith, mayRepeat } from './versions';
+import { addVersion, answerWith, hashed, mayRepeat } from './versions';
 import { basisOf, sheetOf, type Issue } from './wording';
 
 type Preview = Received<typeof downloadPreview>['params'];
@@ -77,7 +77,7 @@ export async function generateVersion(
   const statusUrl = `${deps.settings.PUBLIC_URL}/r/${code}`;
   const bytes = await draw(deps, drawn, actor.id, { reason: body.reason, statusUrl });
 
-  return addVersion(deps, call, drawn, bytes, (order) => {
+  return addVersion(deps, call, drawn, hashed(bytes), (order) => {
     const basis = basisOf(order);
     if (basis !== basisOf(drawn) || basis !== (body.basis ?? basis)) {
       throw new Refusal(

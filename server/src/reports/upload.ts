@@ -12,7 +12,7 @@ import type { PdfFault } from '../documents/inspect';
 import type { Call } from '../http/api';
 import { readOrder } from '../orders/detail';
 import { listCopies, listRecentPatients, type Copy } from './queries';
-import { addVersion, answerWith, mayRepeat, sha256Of } from './versions';
+import { addVersion, answerWith, hashed, mayRepeat } from './versions';
 
 const faults: Record<PdfFault, string> = {
   empty: 'This file is empty. Choose the report’s PDF.',
@@ -68,17 +68,18 @@ export async function uploadVersion(
   const refusal = whyNoReport(order);
   if (refusal) return answerWith(call, refusal);
 
+  const pdf = hashed(file.bytes);
   const [inspection, recent, copies] = await Promise.all([
     deps.documents.run('inspect', file.bytes),
     listRecentPatients(deps.db, actor.labId, now),
-    listCopies(deps.db, actor.labId, sha256Of(file.bytes)),
+    listCopies(deps.db, actor.labId, pdf.sha256),
   ]);
   if (inspection.fault) return answerWith(call, invalid('file', faults[inspection.fault]));
   const isCurrent = copies.some(({ key }) => key === order.reportKey);
   if (isCurrent && mayRepeat(call, order)) return answerWith(call, order);
 
   const naming = whomReportNames(inspection.text, order, recent);
-  return addVersion(deps, call, order, file.bytes, () => ({
+  return addVersion(deps, call, order, pdf, () => ({
     source: 'uploaded',
     fileName: tidyName(file.name),
     notice: weighEvidence(order, naming, copies, body.confirm),

@@ -22,8 +22,13 @@ export interface ReportCall {
 
 type Details = Pick<typeof reportVersions.$inferInsert, 'source' | 'fileName' | 'code' | 'notice'>;
 
-export function sha256Of(bytes: Uint8Array): string {
-  return createHash('sha256').update(bytes).digest('hex');
+interface ReportFile {
+  bytes: Uint8Array;
+  sha256: string;
+}
+
+export function hashed(bytes: Uint8Array): ReportFile {
+  return { bytes, sha256: createHash('sha256').update(bytes).digest('hex') };
 }
 
 /** Goes through the idempotency key, so that a replay gets its first answer whatever has changed. */
@@ -50,13 +55,13 @@ export function addVersion(
   deps: Deps,
   call: ReportCall,
   seen: Order,
-  bytes: Uint8Array,
+  { bytes, sha256 }: ReportFile,
   describe: (order: Order, tx: Tx) => Details | Promise<Details>,
 ): Promise<Response> {
   const { actor, body } = call;
   const { labId, id } = seen;
   const reason = body.reason || null;
-  const content = { size: bytes.length, sha256: sha256Of(bytes) };
+  const content = { size: bytes.length, sha256 };
 
   return withStagedFile(deps, bytes, 'pdf', ({ key, keep }) =>
     call.once((tx) =>

@@ -7,6 +7,7 @@ import { routePath } from 'hono/route';
 import manifest from '../package.json' with { type: 'json' };
 import { createAdmit } from './auth/admit';
 import type { Deps } from './deps';
+import { serveViewer } from './documents/viewer';
 import { featureRoutes } from './features';
 import { createApi, type Env } from './http/api';
 import { explainFailure } from './http/failures';
@@ -55,6 +56,7 @@ export function createApp(deps: Deps): OpenAPIHono<Env> {
     info: { title: 'Vialdesk', version: manifest.version },
   });
 
+  serveViewer(app);
   if (deps.webRoot) serveWebApp(app, deps.webRoot);
   return app;
 }

@@ -4,8 +4,13 @@ import { chequesResource } from '@/services/cheques';
 import { usePagedResource, type LoadedPages } from './useResource';
 import { useWrite, type Write } from './useWrite';
 
-export function useCheques(status: ChequeStatus): LoadedPages<ChequesPage> {
-  return usePagedResource(chequesResource(status), { keepPrevious: true });
+/** The counts stay in view while another status loads, but the last status's cheques do not. */
+export function useCheques(
+  status: ChequeStatus,
+): LoadedPages<ChequesPage> & { totals?: ChequesPage['totals'] } {
+  const source = usePagedResource(chequesResource(status));
+  const latest = usePagedResource(chequesResource(status), { keepPrevious: true });
+  return { ...source, totals: latest.data?.totals };
 }
 
 export function useMarkCheque(): Write<typeof markCheque> {

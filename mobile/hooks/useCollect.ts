@@ -2,7 +2,9 @@ import { dayOf } from '@vialdesk/domain/calendar';
 import type { Tender } from '@vialdesk/domain/contracts/tender';
 import { shareOut, whyNotCollectable, whyOverDue } from '@vialdesk/domain/payments/allocation';
 import { totalOf } from '@vialdesk/domain/payments/methods';
+import { useWorkspace } from '@/contexts/SessionContext';
 import type { ShownDue } from '@/services/dues';
+import { receiptResource } from '@/services/payments';
 import { useClock } from './useClock';
 import { useEnqueue } from './useOutbox';
 
@@ -18,6 +20,7 @@ export type Collect = (
 export function useCollect(): Collect {
   const enqueue = useEnqueue();
   const clock = useClock();
+  const { client } = useWorkspace().cache;
 
   return async (dues, tenders) => {
     const total = totalOf(tenders);
@@ -32,8 +35,12 @@ export function useCollect(): Collect {
       .join(', ');
     const outcome = await enqueue({ kind: 'collection', input: { body }, subject });
     switch (outcome.status) {
-      case 'applied':
-        return { ok: true, isQueued: false, receiptNo: outcome.answer?.receiptNo };
+      case 'applied': {
+        const value = outcome.answer;
+        // The receipt then opens at once, even if the connection drops now.
+        if (value) client.setQueryData(receiptResource(value.receiptNo).key, { value, asOf: 0 });
+        return { ok: true, isQueued: false, receiptNo: value?.receiptNo };
+      }
       case 'queued':
         return { ok: true, isQueued: true };
       case 'refused':

@@ -1,15 +1,20 @@
-import { dayOf } from '@vialdesk/domain/calendar';
 import { getBalances, listDues, type Due } from '@vialdesk/domain/contracts/dues';
 import type { Answer, Endpoint } from '@vialdesk/domain/contracts/endpoint';
-import { getOrder } from '@vialdesk/domain/contracts/orders';
+import { getOrder, listOrders } from '@vialdesk/domain/contracts/orders';
 import { useSyncExternalStore } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { useMe, useWorkspace } from '@/contexts/SessionContext';
 import type { Snapshot } from '@/services/cache/resource';
-import { dueOfOrder, dueWithQueued, moneyScope, type ShownDue } from '@/services/dues';
+import {
+  dueOfOrder,
+  dueOfSummary,
+  dueWithQueued,
+  moneyScope,
+  type ShownDue,
+} from '@/services/dues';
 import { missingFrom } from '@/services/outbox/reconciler';
-import { useNow } from './useClock';
 import { useQueuedSince } from './useResource';
+import { useToday } from './useToday';
 
 function useSnapshots<E extends Endpoint>(endpoint: E): Snapshot<Answer<E>>[] {
   const { cache } = useWorkspace();
@@ -23,22 +28,29 @@ function useSnapshots<E extends Endpoint>(endpoint: E): Snapshot<Answer<E>>[] {
 }
 
 /**
- * Finds dues in whatever this device has cached: any dues list, or the order itself. The newest
+ * Finds dues in whatever this device has cached: a list of dues or orders, or an order. The newest
  * copy of each wins, less the queued payments that this copy does not hold.
  */
 export function useKnownDues(): (
   isWanted: (order: Pick<Due, 'id' | 'patientName'>) => boolean,
 ) => ShownDue[] {
   const staffId = useMe().staff.id;
-  const today = dayOf(useNow(60_000));
+  const today = useToday();
   const lists = [...useSnapshots(listDues), ...useSnapshots(getBalances)];
   const orders = useSnapshots(getOrder);
+  const orderLists = useSnapshots(listOrders);
   const queued = useQueuedSince(moneyScope, 0);
 
   return (isWanted) => {
     const copies = [
       ...lists.flatMap(({ value, asOf }) =>
         value.items.filter(isWanted).map((due) => ({ due, asOf })),
+      ),
+      ...orderLists.flatMap(({ value, asOf }) =>
+        value.items
+          .filter(isWanted)
+          .flatMap((row) => dueOfSummary(row, today) ?? [])
+          .map((due) => ({ due, asOf })),
       ),
       ...orders
         .filter(({ value }) => isWanted(value))

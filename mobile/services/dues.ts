@@ -7,11 +7,12 @@ import {
   type DuesQuery,
   type DuesTotals,
 } from '@vialdesk/domain/contracts/dues';
-import type { Order } from '@vialdesk/domain/contracts/orders';
-import { minus, sumOf, ZERO, type Amount } from '@vialdesk/domain/money/amount';
+import type { Order, OrderSummary } from '@vialdesk/domain/contracts/orders';
+import { exceeds, minus, sumOf, ZERO, type Amount } from '@vialdesk/domain/money/amount';
 import { bandOf } from '@vialdesk/domain/payments/ageing';
 import { lesserOf } from '@vialdesk/domain/payments/allocation';
 import { toDue, totalsOfBands } from '@vialdesk/domain/payments/dues';
+import { CASH_LIMIT } from '@vialdesk/domain/payments/limits';
 import { totalsByMethod } from '@vialdesk/domain/payments/methods';
 import { pagedResource, resource, type PagedResource, type Resource } from './cache/resource';
 import type { Item } from './outbox/item';
@@ -39,6 +40,12 @@ export function dueOfOrder(order: Order, today: Day): Due {
   const cashPaid = totalsByMethod(order.payments).cash;
   const chequeBounced = order.payments.some((payment) => payment.chequeStatus === 'bounced');
   return toDue({ ...order, cashPaid, chequeBounced }, today);
+}
+
+/** A list's row does not say how much was cash, so it serves only below the cash limit. */
+export function dueOfSummary(order: OrderSummary, today: Day): Due | null {
+  if (!exceeds(CASH_LIMIT, order.amount)) return null;
+  return toDue({ ...order, cashPaid: ZERO, chequeBounced: false }, today);
 }
 
 export function dueWithQueued(due: Due, queued: readonly Item[]): ShownDue {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { exceeds, ZERO } from '../money/amount';
 import { methods } from '../payments/methods';
-import { holdsCardNumber } from '../payments/references';
+import { whyReferenceIsRefused } from '../payments/references';
 import { plainTyping } from '../typing';
 import { amountIn, dayIn, noteIn } from './fields';
 
@@ -20,7 +20,7 @@ export const tenderFields = z.object({
   reference: noteIn(MAX_REFERENCE).nullish(),
   cardLast4: noteIn(20).transform(plainTyping).nullish(),
   chequeNo: noteIn(MAX_CHEQUE_NO).transform(plainTyping).nullish(),
-  chequeDate: dayIn.nullish(),
+  chequeDate: dayIn.or(z.literal('')).nullish(),
 });
 export type Tender = z.output<typeof tenderFields>;
 
@@ -41,10 +41,11 @@ export function checkTender(tender: Tender, context: z.RefinementCtx): void {
       refuse('cashGiven', 'This is less than the amount.');
     return;
   }
+  // Too long a reference is already refused, and is not worth searching.
+  if (reference && reference.length > MAX_REFERENCE) return;
   if (!plainTyping(reference ?? '')) refuse('reference', referenceAsked[method]);
-  if (method === 'card' && holdsCardNumber(reference ?? '')) {
-    refuse('reference', 'Never enter a card number. Use the approval code from the slip.');
-  }
+  const forbidden = whyReferenceIsRefused(tender);
+  if (forbidden) refuse('reference', forbidden);
   if (method === 'card' && cardLast4 && !/^\d{4}$/.test(cardLast4)) {
     refuse('cardLast4', 'Enter only the last four digits.');
   }

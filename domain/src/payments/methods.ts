@@ -25,6 +25,6 @@ export function totalsByMethod(lines: readonly { method: Method; amount: Amount 
 export function describeByMethod(totals: ByMethod): string {
   return methods
     .filter((method) => totals[method] !== ZERO)
-    .map((method) => `${methodLabels[method]} ${formatRupees(totals[method])}`)
+    .map((method) => `${methodLabels[method]}\u00a0${formatRupees(totals[method])}`)
     .join(' · ');
 }

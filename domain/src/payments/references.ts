@@ -22,10 +22,16 @@ export function holdsCardNumber(text: string): boolean {
   return runs.some((run) => {
     const groups = run.split(/\D+/);
     const stretches = groups.flatMap((_, from) =>
-      groups.slice(from).map((__, more) => groups.slice(from, from + more + 1).join('')),
+      groups.slice(from, from + 19).map((__, more) => groups.slice(from, from + more + 1).join('')),
     );
     return stretches.some((digits) => /^\d{13,19}$/.test(digits) && passesCardChecksum(digits));
   });
+}
+
+export function whyReferenceIsRefused({ method, reference }: Instrument): string | null {
+  return method === 'card' && holdsCardNumber(reference ?? '')
+    ? 'Never enter a card number. Use the approval code from the slip.'
+    : null;
 }
 
 function squeezed(text: string | null | undefined): string {

@@ -61,7 +61,7 @@ export function CashScreen(): ReactNode {
                     <MethodTotals totals={drawer} />
                     <KeyValue
                       strong
-                      label="Since your last handover"
+                      label="Total"
                       value={formatRupees(sumOf(methods.map((method) => drawer[method])))}
                     />
                   </Card>

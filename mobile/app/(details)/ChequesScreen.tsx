@@ -31,7 +31,7 @@ export function ChequesScreen(params: { status?: string }): ReactNode {
   const nav = useNav();
   const status = chequeStatuses.find((known) => known === params.status) ?? 'to_deposit';
   const source = useCheques(status);
-  const totals = source.data?.totals;
+  const { totals } = source;
   const options = chequeStatuses.map((value) => ({
     value,
     label: [chequeStatusLabels[value], totals?.[value].count].filter(Boolean).join(' '),
@@ -47,7 +47,6 @@ export function ChequesScreen(params: { status?: string }): ReactNode {
           <>
             <Choices
               label="Status"
-              layout="wrap"
               options={options}
               value={status}
               onChange={(chosen) => nav.setParams({ status: chosen })}

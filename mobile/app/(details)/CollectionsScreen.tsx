@@ -55,7 +55,7 @@ export function CollectionsScreen(): ReactNode {
                 <MethodTotals totals={totals} />
               </Card>
             )}
-            {totals && totals.people.length > 0 && (
+            {totals && source.items.length > totals.people.length && (
               <>
                 <SectionHeading title="By person" />
                 {totals.people.map((person) => (

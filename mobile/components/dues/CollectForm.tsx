@@ -33,13 +33,14 @@ export function CollectForm({ dues: live, onChangeOrders }: Props): ReactNode {
   const collect = useCollect();
   // The collection counts against the balance once it is queued, but not in its own form.
   const [beingPaid, setBeingPaid] = useState<ShownDue[] | null>(null);
-  const [refusal, setRefusal] = useState<string | null>(null);
+  const [refusal, setRefusal] = useState<{ message: string; of: string } | null>(null);
   const [isPicking, setIsPicking] = useState(false);
 
   const dues = beingPaid ?? live;
   const due = sumOf(dues.map((each) => each.balance));
   const tenders = useTenders(due);
   const total = totalSoFar(tenders.typed);
+  const entry = JSON.stringify(tenders.typed);
   const tooMuch = whyOverDue(total, dues);
   const allowLeaving = useLeaveGuard(!beingPaid && tenders.typed.some(hasTyping));
 
@@ -48,7 +49,7 @@ export function CollectForm({ dues: live, onChangeOrders }: Props): ReactNode {
     const result = await collect(dues, values.tenders);
     if (!result.ok) {
       setBeingPaid(null);
-      return setRefusal(result.message);
+      return setRefusal({ message: result.message, of: entry });
     }
     allowLeaving();
     if (result.receiptNo) return nav.replace('Receipt', { id: result.receiptNo });
@@ -85,9 +86,9 @@ export function CollectForm({ dues: live, onChangeOrders }: Props): ReactNode {
 
   return (
     <Screen
-      subtitle={`${whose} · due ${formatRupees(due)}`}
+      subtitle={`${whose} · due\u00a0${formatRupees(due)}`}
       footer={
-        <ActionBar error={excess ?? refusal}>
+        <ActionBar error={excess ?? (refusal?.of === entry ? refusal.message : null)}>
           <Button variant="secondary" label="Cancel" disabled={isSaving} onPress={nav.back} />
           <Button
             label={total === ZERO ? 'Record' : `Record ${formatRupees(total)}`}

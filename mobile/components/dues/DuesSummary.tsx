@@ -2,7 +2,7 @@ import type { DuesTotals } from '@vialdesk/domain/contracts/dues';
 import { formatRupees } from '@vialdesk/domain/money/amount';
 import { ageBandLabels, ageBands, type AgeBand } from '@vialdesk/domain/payments/ageing';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Inline } from '@/components/ui/Inline';
@@ -23,6 +23,7 @@ const pairs = [ageBands.slice(0, 2), ageBands.slice(2)];
 
 export function DuesSummary({ totals, band: chosen, onChangeBand }: Props): ReactNode {
   const nav = useNav();
+  const isNarrow = useWindowDimensions().width < 360;
 
   function tile(band: AgeBand): ReactNode {
     const { amount, count } = totals.bands[band];
@@ -49,7 +50,7 @@ export function DuesSummary({ totals, band: chosen, onChangeBand }: Props): Reac
       <Inline spread wrap>
         <View>
           <Text variant="caption">Outstanding on {counted(totals.count, 'order')}</Text>
-          <Text variant="display">{formatRupees(totals.amount)}</Text>
+          <Text variant={isNarrow ? 'figure' : 'display'}>{formatRupees(totals.amount)}</Text>
         </View>
         <Button variant="secondary" compact label="Cheques" onPress={() => nav.open('Cheques')} />
       </Inline>

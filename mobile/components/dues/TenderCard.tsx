@@ -1,8 +1,9 @@
-import { dayOf, formatDay } from '@vialdesk/domain/calendar';
+import { formatDay } from '@vialdesk/domain/calendar';
 import { exceeds, formatRupees } from '@vialdesk/domain/money/amount';
 import { changeOf } from '@vialdesk/domain/payments/allocation';
 import { whyChequeIsStale } from '@vialdesk/domain/payments/limits';
 import { methodLabels, type Method } from '@vialdesk/domain/payments/methods';
+import { whyReferenceIsRefused } from '@vialdesk/domain/payments/references';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
@@ -12,9 +13,10 @@ import { Choices } from '@/components/ui/Choices';
 import { FormAmount, FormDate, FormText } from '@/components/ui/FormFields';
 import { Inline } from '@/components/ui/Inline';
 import { Strip } from '@/components/ui/Strip';
-import { useNow } from '@/hooks/useClock';
+import { Text } from '@/components/ui/Text';
 import { useReferenceWarning } from '@/hooks/usePayments';
 import type { Tenders } from '@/hooks/useTenders';
+import { useToday } from '@/hooks/useToday';
 import { optionsOf } from '@/utils/options';
 import { amountSoFar } from '@/utils/tenderForm';
 import { UpiCode } from './UpiCode';
@@ -53,7 +55,8 @@ export function TenderCard({ tenders, place, orderIds, onSubmit }: Props): React
   const tender = tenders.typed[place] ?? form.getValues(at);
   const { method, chequeDate } = tender;
   const warning = useReferenceWarning(tender);
-  const today = dayOf(useNow(60_000));
+  const forbidden = whyReferenceIsRefused(tender) ?? undefined;
+  const today = useToday();
   const amount = amountSoFar(tender.amount);
   const cashGiven = amountSoFar(tender.cashGiven);
 
@@ -99,6 +102,7 @@ export function TenderCard({ tenders, place, orderIds, onSubmit }: Props): React
                 autoCapitalize="characters"
                 autoCorrect={false}
                 style={method === 'upi' ? styles.whole : styles.field}
+                error={name === 'reference' ? forbidden : undefined}
                 {...look}
                 {...onEnter(index + 1)}
               />
@@ -119,13 +123,18 @@ export function TenderCard({ tenders, place, orderIds, onSubmit }: Props): React
       {method === 'cash' && exceeds(cashGiven, amount) && (
         <Strip
           icon="return-down-back"
-          text={`Give back ${formatRupees(changeOf([{ method, amount, cashGiven }]))}`}
+          text={
+            <>
+              Give back{' '}
+              <Text variant="title">{formatRupees(changeOf([{ method, amount, cashGiven }]))}</Text>
+            </>
+          }
         />
       )}
       {method === 'cheque' && chequeDate > today && (
         <Strip icon="time-outline" text={`Post-dated: deposit it on ${formatDay(chequeDate)}.`} />
       )}
-      {warning ? (
+      {warning && !forbidden ? (
         <Banner tone="warning" title={warning} message="Check it before recording." />
       ) : null}
       {keys.length > 1 && (

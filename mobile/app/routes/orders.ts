@@ -1,5 +1,10 @@
 import type { Routes } from '@/types/route';
-import { Unbuilt } from './Unbuilt';
+import { AlertScreen } from '../(details)/AlertScreen';
+import { BenchScreen } from '../(details)/BenchScreen';
+import { OrderScreen } from '../(details)/OrderScreen';
+import { QualityCheckScreen } from '../(details)/QualityCheckScreen';
+import { ResultsScreen } from '../(details)/ResultsScreen';
+import { OrdersScreen } from '../(tabs)/OrdersScreen';
 
 export type OrdersParams = {
   Orders: { date?: string; stage?: string; view?: string } | undefined;
@@ -11,20 +16,20 @@ export type OrdersParams = {
 };
 
 export const ordersRoutes: Routes<OrdersParams> = {
-  Orders: { path: 'orders', title: 'Orders', ability: 'seeWork', list: true, screen: Unbuilt },
-  Order: { path: 'orders/:id', title: 'Order', ability: 'seeWork', screen: Unbuilt },
+  Orders: { path: 'orders', title: 'Orders', ability: 'seeWork', list: true, screen: OrdersScreen },
+  Order: { path: 'orders/:id', title: 'Order', ability: 'seeWork', screen: OrderScreen },
   QualityCheck: {
     path: 'orders/:id/quality',
     title: 'Verify quality',
     ability: 'runPipeline',
-    screen: Unbuilt,
+    screen: QualityCheckScreen,
   },
   Results: {
     path: 'orders/:id/results',
     title: 'Results',
     ability: 'runPipeline',
-    screen: Unbuilt,
+    screen: ResultsScreen,
   },
-  Alert: { path: 'alerts/:id', title: 'Alert', ability: 'seeWork', screen: Unbuilt },
-  Bench: { path: 'bench', title: 'Bench', ability: 'runPipeline', list: true, screen: Unbuilt },
+  Alert: { path: 'alerts/:id', title: 'Alert', ability: 'seeWork', screen: AlertScreen },
+  Bench: { path: 'bench', title: 'Bench', ability: 'runPipeline', list: true, screen: BenchScreen },
 };

@@ -1,0 +1,6 @@
+import { useFetchAhead } from '@/hooks/useFetchAhead';
+
+export function FetchAhead(): null {
+  useFetchAhead();
+  return null;
+}

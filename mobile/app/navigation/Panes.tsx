@@ -2,6 +2,7 @@ import { CommonActions, type NavigationState } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PushTaps } from '@/components/notifications/PushTaps';
+import { FetchAhead } from '@/components/orders/FetchAhead';
 import { colours, widths } from '@/constants/theme';
 import { NavContext } from '@/contexts/PlaceContext';
 import { useMe } from '@/contexts/SessionContext';
@@ -51,6 +52,7 @@ export function Panes({ state, stack, children }: Props): ReactNode {
         <View style={styles.stack}>{children}</View>
       </View>
       <PushTaps />
+      <FetchAhead />
     </NavContext>
   );
 }

@@ -1,0 +1,8 @@
+// Screens under the top of the stack stay in the page, so each of these finds only what is in view.
+
+export const button = (within, name) => within.getByRole('button', { name, exact: true });
+export const field = (within, name) => within.getByRole('textbox', { name, exact: true });
+export const group = (within, name) => within.getByRole('group', { name, exact: true });
+export const choose = (within, name) => within.getByRole('radio', { name, exact: true }).click();
+export const shown = (within, text) =>
+  within.getByText(text, { exact: true }).filter({ visible: true });

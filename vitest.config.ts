@@ -1,16 +1,34 @@
 import { fileURLToPath } from 'node:url';
-import { defineConfig } from 'vitest/config';
+import { defineConfig, type TestProjectInlineConfiguration as Project } from 'vitest/config';
+
+function project(test: Project['test']): Project {
+  return {
+    resolve: { alias: { '@': fileURLToPath(new URL('mobile', import.meta.url)) } },
+    test: {
+      // Far from India, so that any use of the machine's own zone shows.
+      env: { TZ: 'America/Los_Angeles' },
+      testTimeout: 60_000,
+      hookTimeout: 60_000,
+      expect: { requireAssertions: true, poll: { timeout: 10_000 } },
+      ...test,
+    },
+  };
+}
 
 export default defineConfig({
-  resolve: { alias: { '@': fileURLToPath(new URL('mobile', import.meta.url)) } },
   test: {
-    include: ['{domain,server,mobile,dev,test}/**/*.test.ts'],
-    exclude: ['**/node_modules/**', 'test/native/**'],
-    // Far from India, so that any use of the machine's own zone shows.
-    env: { TZ: 'America/Los_Angeles' },
     maxWorkers: '100%',
-    testTimeout: 60_000,
-    hookTimeout: 60_000,
-    expect: { requireAssertions: true, poll: { timeout: 10_000 } },
+    projects: [
+      project({
+        name: 'source',
+        include: ['{domain,server,mobile,dev,test}/**/*.test.ts'],
+        exclude: ['**/node_modules/**', 'test/{native,faults}/**'],
+      }),
+      project({
+        name: 'faults',
+        include: ['test/faults/*.test.ts'],
+        globalSetup: 'test/faults/support/build.ts',
+      }),
+    ],
   },
 });

@@ -31,10 +31,10 @@ export function createApp(deps: Deps): OpenAPIHono<Env> {
   });
 
   app.onError((err, c) => {
-    const expected = err instanceof Refusal;
-    if (!expected) deps.log.error({ err, route: routePath(c) }, 'request failed');
-    const refusal = expected ? err : explainFailure(err);
-    return c.json(refusal.toBody(), refusalStatus[refusal.code]);
+    const refusal = err instanceof Refusal ? err : explainFailure(err);
+    const status = refusalStatus[refusal.code];
+    if (status >= 500) deps.log.error({ err, route: routePath(c) }, 'request failed');
+    return c.json(refusal.toBody(), status);
   });
   app.notFound((c) => c.json(notFound('Route').toBody(), 404));
 

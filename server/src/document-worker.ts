@@ -1,10 +1,12 @@
 import { inspectPdf } from './documents/inspect';
 import { drawLabels } from './reports/drawing/labels';
 import { drawReport } from './reports/drawing/report';
+import { drawReceipt } from './payments/receipt-pdf';
 
 /** Everything that reads or draws a PDF. It runs on a worker thread, so no request waits for it. */
 const jobs = {
   inspect: inspectPdf,
+  receipt: drawReceipt,
   labels: drawLabels,
   report: drawReport,
 };

@@ -19,12 +19,14 @@ export interface Typed {
   notPerformed?: string;
   /** The row's values when typing began. One that a colleague saves meanwhile is not replaced. */
   seen: (string | null)[];
+  /** The sample attempt that it was typed for. */
+  attempt: number;
   /** Why the last try to save it failed. */
   problem?: string;
 }
 
 export type TypedRows = ReadonlyMap<string, Typed>;
-type Change = Omit<Typed, 'seen' | 'problem'>;
+type Change = Omit<Typed, 'seen' | 'attempt' | 'problem'>;
 
 export interface SheetContext {
   order: Order;
@@ -50,7 +52,7 @@ export function valueProblem(param: Param, value: string | undefined): string | 
   return reading && !reading.ok ? reading.message : null;
 }
 
-function inputOf(paramKey: string, { problem, ...typed }: Typed): ResultInput {
+function inputOf(paramKey: string, { problem, attempt, ...typed }: Typed): ResultInput {
   return { paramKey, ...typed };
 }
 
@@ -59,7 +61,7 @@ export function blockersWith(order: Order, typed: TypedRows, stamp: Stamp): Bloc
   const unsaveable: Blocker[] = [];
   let ahead = order;
   for (const [paramKey, row] of typed) {
-    const command = { results: [inputOf(paramKey, row)], reason: 'Trial' };
+    const command = { results: [inputOf(paramKey, row)], attempt: row.attempt, reason: 'Trial' };
     const next = tryRule(() => applyResults(ahead, command, stamp));
     if (next instanceof Refusal) unsaveable.push({ paramKey, message: next.message });
     else ahead = next;
@@ -95,7 +97,7 @@ export function createResultSheet(first: SheetContext): ResultSheet {
     const { order, reason } = context;
     const body = {
       results: [inputOf(paramKey, row)],
-      attempt: order.attempt,
+      attempt: row.attempt,
       reason: reason.trim() || undefined,
     };
     const malformed = saveResults.body.safeParse(body).error?.issues[0];
@@ -128,10 +130,13 @@ export function createResultSheet(first: SheetContext): ResultSheet {
     type(paramKey, change) {
       const old = typed.getState().get(paramKey);
       const seen = old?.seen ?? seenValues(saved(paramKey));
+      const { attempt } = context.order;
       // A note belongs to the value that it was written for, so a new value starts without one.
       put(
         paramKey,
-        'ackNote' in change ? { value: old?.value, ...change, seen } : { ...change, seen },
+        'ackNote' in change
+          ? { value: old?.value, ...change, seen, attempt }
+          : { ...change, seen, attempt },
       );
     },
     forget: (paramKey) => put(paramKey, null),

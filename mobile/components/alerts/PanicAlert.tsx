@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { formatPhone } from '@vialdesk/domain/accounts/identifier';
 import type { Alert } from '@vialdesk/domain/contracts/alerts';
 import { formatDayAndTime } from '@vialdesk/domain/calendar';
 import type { Order } from '@vialdesk/domain/contracts/orders';
@@ -15,7 +16,7 @@ import { headingOf } from '@/components/reports/headingOf';
 import { limitsText, RangeBar } from '@/components/results/RangeBar';
 import { Screen } from '@/components/shell/Screen';
 import { ActionBar } from '@/components/ui/ActionBar';
-import { Badge } from '@/components/ui/Badge';
+import { PendingBadge } from '@/components/sync/PendingBadge';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -108,7 +109,7 @@ export function PanicAlert({ order, alert, isPending }: Props & { isPending: boo
       ) : (
         <PanicBanner alert={alert} isStill />
       )}
-      {isPending && <Badge tone="info" icon="sync" label="Pending sync" />}
+      {isPending && <PendingBadge />}
       <PanicValue order={order} alert={alert} />
       <SectionHeading
         title="Whom to tell"
@@ -116,7 +117,10 @@ export function PanicAlert({ order, alert, isPending }: Props & { isPending: boo
       />
       <Card>
         <KeyValue label="Referred by" value={referrerName ?? 'Not given'} />
-        <KeyValue label="Number to call" value={callbackPhone ?? 'Not given'} />
+        <KeyValue
+          label="Number to call"
+          value={callbackPhone ? formatPhone(callbackPhone) : 'Not given'}
+        />
         {!callbackPhone && <KeyValue label="Patient's phone" value={order.patientPhoneMasked} />}
       </Card>
       <SectionHeading title="Call log" />

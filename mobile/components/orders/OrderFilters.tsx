@@ -14,6 +14,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Inline } from '@/components/ui/Inline';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Stack } from '@/components/ui/Stack';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useNav } from '@/hooks/useNav';
 import { useOrderCounts } from '@/hooks/useOrders';
 import { useToday } from '@/hooks/useToday';
@@ -32,6 +33,7 @@ const noFilter = { date: undefined, stage: undefined, view: undefined };
 
 export function OrderFilters({ date, stage, view, isPartial }: Props): ReactNode {
   const nav = useNav();
+  const isNarrow = useIsNarrow();
   const today = useToday();
   const { stages, views } = useOrderCounts(date);
   const total =
@@ -63,6 +65,7 @@ export function OrderFilters({ date, stage, view, isPartial }: Props): ReactNode
           </Inline>
           <Choices
             label="Stage"
+            layout={isNarrow ? 'scroll' : 'segments'}
             options={chips}
             value={stage ?? 'all'}
             onChange={(chip) => nav.setParams({ stage: chip === 'all' ? undefined : chip })}

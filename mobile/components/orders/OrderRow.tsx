@@ -1,13 +1,16 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { patientLine } from '@vialdesk/domain/bookings/patient';
 import { exceeds, formatRupees, ZERO } from '@vialdesk/domain/money/amount';
 import { needsNewReport, statusLabel } from '@vialdesk/domain/pipeline/progress';
+import { PendingBadge } from '@/components/sync/PendingBadge';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { Row } from '@/components/ui/Row';
 import { useCan } from '@/contexts/SessionContext';
 import { isBatchable, type Batch } from '@/hooks/useBatch';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useNav, useOpenId } from '@/hooks/useNav';
 import type { ListedOrder } from '@/hooks/useOrders';
 import { useNextStep } from '@/hooks/useSteps';
@@ -47,9 +50,11 @@ export function OrderRow({ order, action, batch }: Props): ReactNode {
   const { id, patientName } = order;
   const nav = useNav();
   const isOpen = useOpenId() === id;
+  const isNarrow = useIsNarrow();
   const step = useNextStep(order);
   const mayCollect = useCan('collectDues');
   const owes = exceeds(order.due, ZERO);
+  const showsDue = !order.cancelledAt && (action ? action === 'collect' : mayCollect);
   const isChosen = Boolean(batch?.chosen.some((chosen) => chosen.id === id));
   const collect =
     owes && mayCollect ? { label: 'Collect', onPress: () => nav.open('Collect', { id }) } : null;
@@ -78,20 +83,29 @@ export function OrderRow({ order, action, batch }: Props): ReactNode {
           {order.hasOpenPanic && <Badge tone="panic" label="Panic" />}
           <StatusBadge order={order} onlyUnusual={action === 'step' && !batch?.isOn} />
           <TatBadge order={order} />
-          {action !== 'step' && !order.cancelledAt && (
+          {showsDue && (
             <Badge
               icon="wallet-outline"
               label={owes ? `Owes ${formatRupees(order.due)}` : 'Paid'}
             />
           )}
-          {order.isPending && <Badge tone="info" icon="sync" label="Pending sync" />}
+          {order.isPending && <PendingBadge />}
         </>
       }
       action={
         button && (
-          <Button key={id} compact aria-label={`${button.label}, ${patientName}`} {...button} />
+          <Button
+            key={id}
+            compact
+            aria-label={`${button.label}, ${patientName}`}
+            style={isNarrow && styles.narrow}
+            {...button}
+          />
         )
       }
     />
   );
 }
+
+// The label takes two lines, which leaves room for the patient's name.
+const styles = StyleSheet.create({ narrow: { maxWidth: 104 } });

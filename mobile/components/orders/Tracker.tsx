@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Order } from '@vialdesk/domain/contracts/orders';
 import { statusLabel, trackerOf } from '@vialdesk/domain/pipeline/progress';
 import { tatOf } from '@vialdesk/domain/pipeline/tat';
-import { Badge } from '@/components/ui/Badge';
+import { PendingBadge } from '@/components/sync/PendingBadge';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -83,7 +83,7 @@ export function Tracker({ order, isPending }: { order: Order; isPending: boolean
         ))}
       </View>
       <TatClock order={order} />
-      {isPending && <Badge tone="info" icon="sync" label="Pending sync" />}
+      {isPending && <PendingBadge />}
     </Card>
   );
 }

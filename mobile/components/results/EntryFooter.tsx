@@ -7,6 +7,7 @@ import { stepLabels } from '@vialdesk/domain/pipeline/terms';
 import { paramsOf } from '@vialdesk/domain/results/rows';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Button } from '@/components/ui/Button';
+import { useIsKeyboardUp } from '@/hooks/useIsKeyboardUp';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useNav } from '@/hooks/useNav';
 import { useBlockers } from '@/hooks/useResultSheet';
@@ -25,6 +26,7 @@ export function EntryFooter({ order, sheet, isCorrecting, onCompleting }: Props)
   const takeStep = useTakeStep();
   const [error, setError] = useState<string | null>(null);
   const [blocker, ...others] = useBlockers(order, sheet);
+  const isKeyboardUp = useIsKeyboardUp();
   const params = paramsOf(order);
   // Leaving saves whatever can be saved, so only the rest is worth a question.
   useLeaveGuard(
@@ -36,8 +38,7 @@ export function EntryFooter({ order, sheet, isCorrecting, onCompleting }: Props)
   );
 
   const isTooEarly = !canTake(order, 'complete_qc') && !isPastQc(order);
-  const blocked =
-    blocker && blocker.message + (others.length > 0 ? ` · ${others.length} more to do` : '');
+  const blocked = blocker && blocker.message + (others.length > 0 ? ` (+${others.length})` : '');
   const waiting =
     order.redraw.length > 0
       ? `QC waits for the redraw of ${order.redraw.join(', ')}`
@@ -55,6 +56,8 @@ export function EntryFooter({ order, sheet, isCorrecting, onCompleting }: Props)
     nav.replace('Report', { id: order.id });
   }
 
+  // Above a keyboard the rows need the room more than a button that is far from ready.
+  if (isKeyboardUp && others.length > 0) return null;
   return (
     <ActionBar reason={reason} error={error}>
       <Button

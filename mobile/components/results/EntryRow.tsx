@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import type { PreviousValue } from '@vialdesk/domain/contracts/order-parts';
 import { hintFor, previousText } from '@vialdesk/domain/results/hints';
 import { needsNote } from '@vialdesk/domain/results/rows';
@@ -51,7 +51,11 @@ export function EntryRow({ orderId, previous, isFirstBlank, ...setting }: Props)
   }
 
   return (
-    <Card variant={isPanic ? 'panic' : 'plain'} label={`${param.name} result`}>
+    <Card
+      variant={isPanic ? 'panic' : 'plain'}
+      label={`${param.name} result`}
+      style={drawnOnlyInView}
+    >
       <Inline>
         <Inline wrap gap="xs" style={styles.lead}>
           <Stack gap="none" style={styles.names}>
@@ -137,6 +141,11 @@ export function EntryRow({ orderId, previous, isFirstBlank, ...setting }: Props)
     </Card>
   );
 }
+
+// Otherwise a browser lays out and paints every row of a long sheet at each keystroke.
+const drawnOnlyInView = Platform.select<object>({
+  web: { contentVisibility: 'auto', containIntrinsicHeight: 'auto 76px' },
+});
 
 const styles = StyleSheet.create({
   lead: { flex: 1 },

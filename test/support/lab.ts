@@ -1,19 +1,10 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-import { codeIn } from '../../dev/server/stand-ins/mailbox';
+import { codeSentTo } from '../../dev/server/stand-ins/mailbox';
 import { glucose } from './catalogue';
 import { createClient } from './client';
 
 let serial = 0;
 
-/** The first sign-in code sent to an address since the mailbox held `seen` messages. */
-export async function codeSentTo(mailbox, to, seen = 0) {
-  for (let waited = 0; waited < 10_000; waited += 10) {
-    const message = mailbox.messages.slice(seen).find((sent) => sent.to === to && codeIn(sent));
-    if (message) return codeIn(message);
-    await sleep(10);
-  }
-  throw new Error(`No code reached ${to}`);
-}
+export { codeSentTo };
 
 export async function signInByCode({ anyone, mailbox }, identifier) {
   const seen = mailbox.messages.length;

@@ -4,21 +4,11 @@ import { createFolderStore } from '@vialdesk/server/media/store';
 import { startServer } from '@vialdesk/server/server';
 import { readSettings } from '@vialdesk/server/settings';
 import { sourceDocumentScript } from '../../dev/server/document-script';
+import { createMovableClock } from '../../dev/server/stand-ins/clock';
 import { createMailbox } from '../../dev/server/stand-ins/mailbox';
 import { createClient } from './client';
 import { createEnvironment, freeAddress } from './environment';
 import { createLab } from './lab';
-
-/** A clock that keeps running and can be moved. */
-function createClock() {
-  let offset = 0;
-  return {
-    now: () => new Date(Date.now() + offset),
-    advanceMinutes: (minutes) => void (offset += minutes * 60_000),
-    set: (time) => void (offset = new Date(time).getTime() - Date.now()),
-    reset: () => void (offset = 0),
-  };
-}
 
 /**
  * The real server on a database of its own, with a mailbox and a movable clock. Sweeps run only
@@ -26,7 +16,7 @@ function createClock() {
  */
 export async function startWorld({ env: overrides, ...parts } = {}) {
   const { env, remove } = await createEnvironment();
-  const clock = createClock();
+  const clock = createMovableClock();
   const mailbox = createMailbox();
   const servers = [];
 

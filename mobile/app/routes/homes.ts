@@ -1,5 +1,8 @@
 import type { Routes } from '@/types/route';
-import { Unbuilt } from './Unbuilt';
+import { BookingScreen } from '../(details)/BookingScreen';
+import { LabQualityScreen } from '../(details)/LabQualityScreen';
+import { BookingsScreen } from '../(tabs)/BookingsScreen';
+import { HomeScreen } from '../(tabs)/HomeScreen';
 
 export type HomesParams = {
   Home: undefined;
@@ -9,14 +12,19 @@ export type HomesParams = {
 };
 
 export const homesRoutes: Routes<HomesParams> = {
-  Home: { path: 'home', title: 'Home', ability: 'seeWork', screen: Unbuilt },
+  Home: { path: 'home', title: 'Home', ability: 'seeWork', screen: HomeScreen },
   Bookings: {
     path: 'bookings',
     title: 'Bookings',
     ability: 'seeWork',
     list: true,
-    screen: Unbuilt,
+    screen: BookingsScreen,
   },
-  Booking: { path: 'bookings/:id', title: 'Booking', ability: 'seeWork', screen: Unbuilt },
-  LabQuality: { path: 'quality', title: 'Lab quality', ability: 'seeAccounts', screen: Unbuilt },
+  Booking: { path: 'bookings/:id', title: 'Booking', ability: 'seeWork', screen: BookingScreen },
+  LabQuality: {
+    path: 'quality',
+    title: 'Lab quality',
+    ability: 'seeAccounts',
+    screen: LabQualityScreen,
+  },
 };

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { colours, radius, shadows, space } from '@/constants/theme';
 import type { Action } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -12,11 +12,12 @@ interface Props extends Action {
 }
 
 export function Tile({ icon, label, value, onPress }: Props): ReactNode {
+  const isNarrow = useWindowDimensions().width < 360;
   return (
     <Touchable
       aria-label={value === undefined ? label : `${label}, ${value}`}
       onPress={onPress}
-      style={styles.tile}
+      style={[styles.tile, !isNarrow && styles.even]}
     >
       <Icon name={icon} size={value === undefined ? 24 : 20} />
       {value !== undefined && (
@@ -37,7 +38,8 @@ export function Tile({ icon, label, value, onPress }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // Tiles share a row evenly until a label needs more than its share.
+  // On a narrow phone a long label needs more than an even share of the row.
+  even: { flexBasis: 0 },
   tile: {
     flexGrow: 1,
     flexShrink: 1,

@@ -1,0 +1,31 @@
+import type { HomeOf } from '@vialdesk/domain/contracts/home';
+import type { ReactNode } from 'react';
+import { BenchList } from '@/components/orders/BenchList';
+import { Stack } from '@/components/ui/Stack';
+import type { HomeProps } from '@/hooks/useHome';
+import { useListed } from '@/hooks/useOrders';
+import { BenchFlags } from './BenchFlags';
+import { Panics } from './Panics';
+import { StageTiles } from './StageTiles';
+import { WaitingBookings } from './WaitingBookings';
+
+export function TechnicianHome(props: HomeProps<HomeOf<'technician'>>): ReactNode {
+  const { home, queued } = props;
+  return (
+    <BenchList
+      firstRows={useListed(home.bench, queued)}
+      alerts={<Panics {...props} />}
+      above={
+        <>
+          <StageTiles {...props} />
+          <BenchFlags views={home.counts.views} />
+        </>
+      }
+      below={
+        <Stack>
+          <WaitingBookings {...props} />
+        </Stack>
+      }
+    />
+  );
+}

@@ -1,7 +1,7 @@
 import type { Answer } from '@vialdesk/domain/contracts/endpoint';
 import { getLabelsLink } from '@vialdesk/domain/contracts/labels';
 import { getMediaLink, type Link } from '@vialdesk/domain/contracts/media';
-import { getOrder, type Order } from '@vialdesk/domain/contracts/orders';
+import type { Order } from '@vialdesk/domain/contracts/orders';
 import type { ReportVersion } from '@vialdesk/domain/contracts/report-version';
 import {
   generateReport,
@@ -10,7 +10,7 @@ import {
   withdrawReport,
 } from '@vialdesk/domain/contracts/reports';
 import { reportFileName } from '@vialdesk/domain/reports/files';
-import { resource } from '@/services/cache/resource';
+import { orderResource } from '@/services/orders';
 import { isMoney } from '@/services/outbox/item';
 import { useApi } from './useApi';
 import { useLink } from './useLink';
@@ -20,7 +20,7 @@ import { useWrite, type Write } from './useWrite';
 
 /** The order as the server has it, since that is what a report is made from. */
 export function useSavedOrder(id: string): Loaded<Order> & { isBehind: boolean } {
-  const source = useResource(resource(getOrder, { params: { id } }, { topics: ['orders'], id }));
+  const source = useResource(orderResource(id));
   return { ...source, isBehind: source.queued.some((item) => !isMoney(item)) };
 }
 

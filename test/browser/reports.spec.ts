@@ -74,11 +74,13 @@ test('a report is released in one tap, and amended after a correction', async ({
   lab,
   phoneOf,
 }) => {
+  await lab.order({ patientName: 'Ravi K' }, 'processing');
   const { id } = await lab.order({ patientAge: 34, patientSex: 'female' }, 'qc');
   const page = await phoneOf(lab.technician, `orders/${id}/report`);
   await expect(shown(page, 'Report preview')).toContainText('PREVIEW');
   await button(page, 'Release report').click();
   await expect(page.getByText('Report released')).toBeVisible();
+  await expect(button(page, 'Next sample')).toBeVisible();
 
   const results = [{ paramKey: 'glucose', value: '107' }];
   await lab.owner.ok.post(`/orders/${id}/results`, { results, reason: 'Typing slip' });

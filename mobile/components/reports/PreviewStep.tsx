@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PdfPane } from '@/components/documents/PdfPane';
+import { NextSample } from '@/components/orders/NextSample';
 import { Screen } from '@/components/shell/Screen';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Button } from '@/components/ui/Button';
 import { column } from '@/components/ui/column';
 import { space } from '@/constants/theme';
+import { useIsOnline } from '@/hooks/useConnection';
 import { useReleaseReport, useReportPreview } from '@/hooks/useReports';
 import type { Draft } from './draft';
 import { headingOf } from './headingOf';
@@ -18,6 +20,7 @@ interface Props extends Draft {
 
 export function PreviewStep({ order, body, obstacle, hold, onCancel, ...draft }: Props): ReactNode {
   const preview = useReportPreview(order, !hold);
+  const isOnline = useIsOnline();
   const release = useReleaseReport();
 
   async function send(): Promise<void> {
@@ -44,11 +47,14 @@ export function PreviewStep({ order, body, obstacle, hold, onCancel, ...draft }:
     <Screen
       {...headingOf(order, body.after ? `preview of version ${body.after + 1}` : 'report preview')}
       actions={onCancel && <Button variant="link" label="Cancel" onPress={onCancel} />}
-      scroll={false}
+      scroll={Boolean(hold)}
       footer={footer}
     >
-      {draft.reasonField && <View style={[column, styles.reason]}>{draft.reasonField}</View>}
+      {draft.reasonField && !hold && (
+        <View style={[column, styles.reason]}>{draft.reasonField}</View>
+      )}
       {hold || <PdfPane title="Report preview" link={preview} />}
+      {!isOnline && <NextSample after={order.id} />}
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import type { Order } from '@vialdesk/domain/contracts/orders';
 import type { ReportVersion } from '@vialdesk/domain/contracts/report-version';
 import { useState, type ReactNode } from 'react';
 import { ReasonDialog } from '@/components/dues/ReasonDialog';
+import { NextSample } from '@/components/orders/NextSample';
 import { Screen } from '@/components/shell/Screen';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Banner } from '@/components/ui/Banner';
@@ -47,6 +48,7 @@ export function ReportRecord({ order, newest, onReplace }: Props): ReactNode {
         />
       )}
       <VersionWarning report={newest} />
+      {isCurrent && <NextSample after={id} />}
       <SectionHeading title="Versions" />
       {order.reports.map((report) => (
         <VersionCard

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { PreviousValue } from '@vialdesk/domain/contracts/order-parts';
 import { hintFor, previousText } from '@vialdesk/domain/results/hints';
 import { needsNote } from '@vialdesk/domain/results/rows';
@@ -51,11 +51,7 @@ export function EntryRow({ orderId, previous, isFirstBlank, ...setting }: Props)
   }
 
   return (
-    <Card
-      variant={isPanic ? 'panic' : 'plain'}
-      label={`${param.name} result`}
-      style={drawnOnlyInView}
-    >
+    <Card variant={isPanic ? 'panic' : 'plain'} label={`${param.name} result`}>
       <Inline>
         <Inline wrap gap="xs" style={styles.lead}>
           <Stack gap="none" style={styles.names}>
@@ -141,11 +137,6 @@ export function EntryRow({ orderId, previous, isFirstBlank, ...setting }: Props)
     </Card>
   );
 }
-
-// Otherwise a browser lays out and paints every row of a long sheet at each keystroke.
-const drawnOnlyInView = Platform.select<object>({
-  web: { contentVisibility: 'auto', containIntrinsicHeight: 'auto 76px' },
-});
 
 const styles = StyleSheet.create({
   lead: { flex: 1 },

@@ -25,10 +25,15 @@ export async function startServer(parts: Parts): Promise<RunningServer> {
   const documents = openDocumentWorkers(parts.documentScript);
   const deps: Deps = { ...parts, db, feed, documents };
 
-  // Idle connections outlast a proxy's usual 60 s, so that the proxy is the one to close them.
   const http = createServer(
-    { keepAliveTimeout: 65_000 },
-    getRequestListener(createApp(deps).fetch),
+    {
+      // Outlasts a proxy's usual 60 s, so that the proxy is the one to close idle connections.
+      keepAliveTimeout: 65_000,
+      // Node's five minutes are too few for a 10 MB report on a bad connection.
+      requestTimeout: 30 * 60_000,
+    },
+    // Its clean-up would cut off a slow upload half a second after refusing it, unheard.
+    getRequestListener(createApp(deps).fetch, { autoCleanupIncoming: false }),
   );
   await once(http.listen(settings.PORT, settings.HOST), 'listening');
 

@@ -38,7 +38,10 @@ const networkLabSchema = z
     name: textIn(150),
     gstin: textIn(40).transform(readWith(readGstin)),
     stateCode: z
-      .union([z.string().max(10), z.int().max(99)], 'Use the two-digit GST state code, such as 29.')
+      .union(
+        [z.string().max(10), z.int().min(0).max(99)],
+        'Use the two-digit GST state code, such as 29.',
+      )
       .transform(readWith(readStateCode)),
     commissionPct: decimalIn.pipe(
       z
@@ -48,7 +51,10 @@ const networkLabSchema = z
           'Use a fraction from 0 to 1: 0.10 is 10%.',
         ),
     ),
-    slaAcceptMinutes: z.int(SLA).min(1, SLA).max(1440, SLA).nullish(),
+    slaAcceptMinutes: decimalIn
+      .transform(Number)
+      .pipe(z.int(SLA).min(1, SLA).max(1440, SLA))
+      .nullish(),
     verified: z.boolean().nullish(),
     owner: z
       .object({ name: personNameIn, email: emailIn, phone: clearablePhoneIn })

@@ -26,7 +26,10 @@ export const uploadReport = endpoint({
   upload: { maxBytes: MAX_REPORT_BYTES, tooLarge: REPORT_TOO_LARGE },
   body: z.object({
     ...replacement,
-    confirm: z.stringbool().optional().describe('Send `true` to go on after `REPORT_MISMATCH`'),
+    confirm: noteIn(10)
+      .pipe(z.stringbool())
+      .optional()
+      .describe('Send `true` to go on after `REPORT_MISMATCH`'),
   }),
   response: orderSchema,
 });

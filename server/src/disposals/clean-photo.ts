@@ -5,6 +5,9 @@ const FORMATS = ['jpeg', 'png', 'webp'];
 const MAX_MEGAPIXELS = 65;
 const LONGEST_SIDE = 2560;
 
+// No photo is drawn twice, so the cache would only hold on to memory.
+sharp.cache(false);
+
 /** Redraws a photo as an upright JPEG that keeps only its pixels: no location, time or camera. */
 export async function cleanPhoto(bytes: Buffer): Promise<Buffer> {
   if (bytes.length === 0) throw invalid('file', 'This file is empty.');

@@ -13,8 +13,9 @@ import type { Context } from 'hono';
 import type { Tx } from '../db/transact';
 import type { Deps } from '../deps';
 import type { Actor } from './actor';
+import type { UploadedFile } from './body';
 import { outcomeOf, runOnce, type Claim, type Outcome } from './idempotency';
-import { checked, jsonBody, limitBody, readInput, type Input, type UploadedFile } from './input';
+import { checked, readInput, type Input } from './input';
 import { describe, writeHeaders } from './openapi';
 
 export type Env = { Bindings: HttpBindings; Variables: { actor: Actor | null } };
@@ -50,13 +51,13 @@ function respond({ status, answer }: Outcome): Response {
 }
 
 // The fingerprint is of the body as sent, so that a replay still matches after an upgrade.
-async function claimOf(c: Context<Env>, { body, file }: Input): Promise<Claim | null> {
+function claimOf(c: Context<Env>, { asSent, file }: Input): Claim | null {
   const name = headerNames.idempotencyKey;
   const key = checked(writeHeaders.shape[name], c.req.header(name), name);
   const actor = c.get('actor');
   if (!key || !actor) return null;
   const fingerprint = createHash('sha256')
-    .update(JSON.stringify([c.req.method, c.req.path, file ? body : await jsonBody(c)]))
+    .update(`${c.req.method} ${c.req.path} ${asSent}`)
     .update(file?.bytes ?? '')
     .digest('base64url');
   return { labId: actor.labId, key, fingerprint };
@@ -65,15 +66,13 @@ async function claimOf(c: Context<Env>, { body, file }: Input): Promise<Claim | 
 export function createApi(app: OpenAPIHono<Env>, deps: Deps, admit: Admit): Api {
   const api: Api = {
     handle(endpoint, handler) {
-      const limit = limitBody(endpoint);
       app.openAPIRegistry.registerPath(describe(endpoint));
       app.on(endpoint.method, endpoint.path.replace(/{(\w+)}/g, ':$1'), async (c) => {
         const actor = await admit(c, endpoint);
         c.set('actor', actor);
-        if (endpoint.method !== 'get') await limit(c, () => Promise.resolve());
         const input = await readInput(c, endpoint);
         const once = async (command: (tx: Tx) => Promise<unknown>): Promise<Response> =>
-          respond(await runOnce(deps, await claimOf(c, input), command));
+          respond(await runOnce(deps, claimOf(c, input), command));
         const answer = await handler({ ...input, c, actor, once } as Call<typeof endpoint>);
         return answer instanceof Response ? answer : respond(outcomeOf(answer));
       });

@@ -34,24 +34,26 @@ function limiter({ db }: Deps, allowance: Allowance): RateLimiterPostgres {
   });
 }
 
+function failUncounted(cause: unknown): never {
+  throw new DatabaseUnreachable('A try could not be counted.', { cause });
+}
+
 export async function countTry(deps: Deps, allowance: Allowance, key: string): Promise<void> {
   try {
     await limiter(deps, allowance).consume(key);
   } catch (cause) {
-    if (!(cause instanceof RateLimiterRes)) {
-      throw new DatabaseUnreachable('A try could not be counted.', { cause });
-    }
+    if (!(cause instanceof RateLimiterRes)) failUncounted(cause);
     const wait = formatDistanceStrict(cause.msBeforeNext, 0, { roundingMethod: 'ceil' });
     throw new Refusal('TOO_MANY_TRIES', `Too many tries. Try again in ${wait}.`);
   }
 }
 
 export async function giveTryBack(deps: Deps, allowance: Allowance, key: string): Promise<void> {
-  await limiter(deps, allowance).reward(key);
+  await limiter(deps, allowance).reward(key).catch(failUncounted);
 }
 
 export async function forgetTries(deps: Deps, allowance: Allowance, key: string): Promise<void> {
-  await limiter(deps, allowance).delete(key);
+  await limiter(deps, allowance).delete(key).catch(failUncounted);
 }
 
 export async function clearSpentLimits({ db, clock }: Deps): Promise<void> {

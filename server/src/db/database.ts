@@ -16,6 +16,9 @@ export function openDatabase(url: string, log: Logger): Database {
     connectionTimeoutMillis: 10_000,
     idleTimeoutMillis: 60_000,
     keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+    // A server that vanishes without closing its connections must not keep its orders locked.
+    idle_in_transaction_session_timeout: 60_000,
   });
   pool.on('connect', (client) => {
     connections.set(client, drizzle(client, options));

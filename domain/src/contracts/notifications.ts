@@ -63,9 +63,9 @@ export const readNotification = endpoint({
 export const readAllNotifications = endpoint({
   method: 'post',
   path: '/notifications/read-all',
-  summary: "Mark all of the caller's notifications as read",
+  summary: "Mark all of the caller's notifications as read, and answer with the feed's first page",
   access: 'seeWork',
-  response: unreadSchema,
+  response: pageOf(notificationSchema),
 });
 
 export const getToggles = endpoint({

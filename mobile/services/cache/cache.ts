@@ -23,7 +23,6 @@ export interface Cache {
   read<T>(resource: Resource<T>): T | undefined;
   /** Every cached answer or page of an endpoint, newest first. */
   snapshots<E extends Endpoint>(endpoint: E): Snapshot<Answer<E>>[];
-  readAll<E extends Endpoint>(endpoint: E): Answer<E>[];
 }
 
 const FRESH_MS = 5_000;
@@ -91,7 +90,6 @@ export function createCache(api: Api, reconciler: Reconciler): Cache {
         .getQueriesData<Snapshot<Answer<E>> | Pages<Answer<E>>>({ queryKey: [path] })
         .flatMap(([, data]) => (data && 'pages' in data ? data.pages : (data ?? [])))
         .sort((one, other) => other.asOf - one.asOf),
-    readAll: (endpoint) => cache.snapshots(endpoint).map(({ value }) => value),
   };
   return cache;
 }

@@ -1,4 +1,10 @@
-import { idIn, instantIn, type Page, type PageQuery } from '@vialdesk/domain/contracts/fields';
+import {
+  idIn,
+  instantIn,
+  pageQuery,
+  type Page,
+  type PageQuery,
+} from '@vialdesk/domain/contracts/fields';
 import {
   MAX_UNREAD_COUNT,
   type Notification,
@@ -87,7 +93,7 @@ export async function markRead(tx: Tx, actor: Actor, id: string): Promise<Notifi
   return toNotification(row);
 }
 
-export async function markAllRead(tx: Tx, actor: Actor): Promise<Unread> {
+export async function markAllRead(tx: Tx, actor: Actor): Promise<Page<Notification>> {
   // A locked row is being replaced by newer news, which the reader has not seen.
   const seen = tx.db
     .select({ id: notifications.id })
@@ -96,7 +102,7 @@ export async function markAllRead(tx: Tx, actor: Actor): Promise<Unread> {
     .for('update', { skipLocked: true });
   await tx.db.update(notifications).set({ read: true }).where(inArray(notifications.id, seen));
   tx.changed(actor.labId, 'notifications', actor.id);
-  return summariseUnread(tx.db, actor.id);
+  return listFeed(tx.db, actor.id, pageQuery.parse({}));
 }
 
 export async function clearOldNotifications({ db, clock }: Deps): Promise<void> {

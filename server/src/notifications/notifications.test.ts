@@ -106,7 +106,9 @@ test('reading is personal, while dealing with a record quiets it for everyone', 
 
   const [theirs] = await feedOf(lab.frontdesk);
   expect((await lab.owner.post(`/notifications/${theirs.id}/read`)).status).toBe(404);
-  expect((await lab.owner.ok.post('/notifications/read-all')).count).toBe(0);
+  const { items } = await lab.owner.ok.post('/notifications/read-all');
+  expect(items).toMatchObject([{ read: true }, { read: true }]);
+  expect(await countOf(lab.owner)).toBe(0);
   expect(await countOf(lab.frontdesk)).toBe(2);
 
   const answered = { labId: lab.id, kind: 'booking_new', targetId: 'booking-b' };

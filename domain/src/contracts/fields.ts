@@ -21,7 +21,10 @@ export function readWith<T>(
 }
 
 const typedNumber = z.union(
-  [z.string().max(40, 'Use at most 40 characters.'), z.number().min(-1e15).max(1e15)],
+  [
+    z.string().max(40, { error: 'Use at most 40 characters.', abort: true }),
+    z.number().min(-1e15, { abort: true }).max(1e15, { abort: true }),
+  ],
   'Enter a number.',
 );
 
@@ -46,8 +49,8 @@ export function noteIn(max: number): z.ZodString {
   return z
     .string({ error: (issue) => (issue.input == null ? 'This is required.' : 'Must be text.') })
     .trim()
-    .max(max, `Use at most ${max} characters.`)
     .normalize()
+    .max(max, `Use at most ${max} characters.`)
     .refine((text) => !UNSTORABLE.test(text), 'Remove the hidden control characters.');
 }
 

@@ -13,10 +13,14 @@ export function createStorm(site, servers) {
   const tally = { writes: 0, retries: 0, kills: 0, cuts: 0 };
   let replacing;
 
+  // A cut may catch a server while it starts. It then exits, and its supervisor tries again.
+  const start = (tries = 10) =>
+    site.addServer().catch((error) => (tries ? start(tries - 1) : Promise.reject(error)));
+
   async function replaceOne() {
     const place = tally.kills++ % 2;
     await servers[place].stop('SIGKILL');
-    servers[place] = await site.addServer();
+    servers[place] = await start();
   }
 
   function cutConnections() {

@@ -1,5 +1,6 @@
 import { inspectPdf } from './documents/inspect';
 import { drawLabels } from './reports/drawing/labels';
+import { rehearse } from './reports/drawing/rehearsal';
 import { drawReport } from './reports/drawing/report';
 import { drawReceipt } from './payments/receipt-pdf';
 
@@ -9,6 +10,7 @@ const jobs = {
   receipt: drawReceipt,
   labels: drawLabels,
   report: drawReport,
+  rehearse,
 };
 
 export type Jobs = typeof jobs;

@@ -29,6 +29,9 @@ const { deps, stop } = await start().catch((error: Error) => {
 });
 const stopSweeper = startSweeper(deps);
 deps.log.info({ host: deps.settings.HOST, port: deps.settings.PORT }, 'listening');
+deps.documents
+  .run('rehearse', deps.clock().toISOString())
+  .catch((err: Error) => deps.log.warn({ err }, 'the PDF worker did not warm up'));
 
 await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
 deps.log.info('stopping');

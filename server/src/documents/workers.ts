@@ -18,15 +18,14 @@ export interface DocumentWorkers {
 
 /** Waiting included, so that the app hears the answer before its own 15 seconds are up. */
 const JOB_LIMIT_MS = 14_000;
-const IDLE_MS = 5 * 60_000;
 
-/** One thread, started by the first job and ended when idle. A job past its limits ends it too. */
+/** One thread, started by the first job and kept warm. Only a job past its limits ends it. */
 export function openDocumentWorkers({ filename }: WorkerScript): DocumentWorkers {
   const pool = new Piscina({
     filename,
     minThreads: 0,
     maxThreads: 1,
-    idleTimeout: IDLE_MS,
+    idleTimeout: Infinity,
     atomics: 'disabled',
     resourceLimits: { maxOldGenerationSizeMb: 128, maxYoungGenerationSizeMb: 8 },
   });

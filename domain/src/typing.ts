@@ -17,6 +17,7 @@ export function plainTyping(text: string): string {
     .trim();
 }
 
+export const UNCLEAR_COMMA = 'The comma is unclear. Use a point for decimals.';
 const GROUPED = /^(?:[1-9]\d{0,2}(?:,\d{3})+|[1-9]\d?(?:,\d{2})+,\d{3})$/;
 
 /**
@@ -30,7 +31,7 @@ export function readNumber(typed: string): Reading<string> {
 
   const [, sign, whole = '', fraction] = parts;
   if (whole.includes(',') && !GROUPED.test(whole)) {
-    return { ok: false, message: 'The comma is unclear. Use a point for decimals.' };
+    return { ok: false, message: UNCLEAR_COMMA };
   }
   const units = whole.replaceAll(',', '').replace(/^0+/, '') || '0';
   const digits = fraction ? `${units}.${fraction}` : units;

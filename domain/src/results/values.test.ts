@@ -11,9 +11,10 @@ const numeric = (refLow, refHigh, critLow = null, critHigh = null) => ({
   critLow,
   critHigh,
 });
-const glucose = numeric('70', '100', '40', '500');
+const glucose = { ...numeric('70', '100', '40', '500'), unit: 'mg/dL' };
 const potassium = numeric('3.5', '5.1', '2.9', '6.0');
 const platelets = numeric('150000', '410000');
+const gravity = numeric('1.005', '1.030');
 const crp = numeric(null, '5');
 const hbsag = {
   ...numeric(null, null),
@@ -34,6 +35,9 @@ test.each([
   ['1,50,000', '150000', 'normal', platelets],
   ['150,000', '150000', 'normal', platelets],
   [' 98 ', '98', 'normal', glucose],
+  ['98\u00a0mg/dL', '98', 'normal', glucose],
+  ['1,020', '1020', 'panic', glucose],
+  ['1.020', '1.020', 'normal', gravity],
   ['.5', '0.5', 'normal', crp],
   ['5.10', '5.10', 'normal', potassium],
   [4.2, '4.2', 'normal', potassium],
@@ -50,6 +54,11 @@ test.each([
 
 test.each([
   ['5,6', /comma/, potassium],
+  ['1,020', /comma/, gravity],
+  ['5.4 mmol/L', /only digits/, glucose],
+  ['(6.5)', /only digits/, potassium],
+  ['6.5-', /only digits/, potassium],
+  ['≤5', /by itself/, crp],
   ['1e3', /exponent/, potassium],
   ['12.3.4', /one decimal point/, potassium],
   [' ', /Enter a value/, potassium],

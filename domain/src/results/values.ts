@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import type { Param } from '../contracts/lab-tests';
-import { plainTyping, readNumber, type Reading } from '../typing';
+import { plainTyping, readNumber, UNCLEAR_COMMA, type Reading } from '../typing';
 import type { Flag } from './terms';
 
 export interface Flagged {
@@ -25,7 +25,21 @@ function flagOf(param: Param, bound: string, number: string): Flag {
   return below(param.refLow) ? 'low' : 'normal';
 }
 
-function readNumeric(param: Param, text: string): Reading<Flagged> {
+/** A value pasted from an analyser brings its unit. Any other unit would change its meaning. */
+function withoutUnit({ unit }: Param, text: string): string {
+  const ending = ` ${unit}`;
+  return text.endsWith(ending) ? text.slice(0, -ending.length) : text;
+}
+
+/** `1,020` is a thousand and twenty, unless the range runs to three decimals, as gravity's does. */
+function mayBeDecimalComma({ refLow, refHigh }: Param, text: string): boolean {
+  return /^[^,.]*,\d{3}$/.test(text) && [refLow, refHigh].some((end) => /\.\d{3}/.test(end ?? ''));
+}
+
+function readNumeric(param: Param, typed: string): Reading<Flagged> {
+  const text = withoutUnit(param, typed);
+  if (/^(?:[<>]=|[≤≥])/.test(text)) return { ok: false, message: 'Use < or > by itself.' };
+  if (mayBeDecimalComma(param, text)) return { ok: false, message: UNCLEAR_COMMA };
   const bound = /^[<>]/.exec(text)?.[0] ?? '';
   const number = readNumber(text.slice(bound.length));
   if (!number.ok) return number;

@@ -6,13 +6,37 @@ import { backdated, withEvent } from '../pipeline/history';
 import { isPastQc } from '../pipeline/progress';
 import type { EventKind } from '../pipeline/terms';
 import { invalid, Refusal } from '../refusal';
-import { entriesOf, mergeEntries } from './merge';
-import { paramsOf, whyNoEntry } from './rows';
+import { entriesOf, isSameEntry, mergeEntries } from './merge';
+import { needsNote, paramsOf, whyNoEntry } from './rows';
 import { valueText } from './values';
 
 /** What to send as a row's `seen`. */
 export function seenValues(result: Result | null | undefined): (string | null)[] {
   return entriesOf(result).map(({ value }) => value);
+}
+
+/** In words, each colleague's value that a write replaced without saying what its sender saw. */
+export function replacedUnseen(
+  before: Order,
+  after: Order,
+  { results }: ResultsCommand,
+  staffId: string,
+): string[] {
+  return results.flatMap(({ paramKey, seen }) => {
+    if (seen) return [];
+    const now = entriesFor(after, paramKey);
+    const gone = goneFrom(entriesFor(before, paramKey), now);
+    const isOwn = gone.every(({ enteredBy }) => enteredBy === staffId);
+    return isOwn ? [] : [changeText(paramsOf(after).get(paramKey)!, gone, now)];
+  });
+}
+
+function entriesFor({ results }: Order, key: string): ResultEntry[] {
+  return entriesOf(results.find(({ paramKey }) => paramKey === key));
+}
+
+function goneFrom(before: ResultEntry[], after: ResultEntry[]): ResultEntry[] {
+  return before.filter((old) => !after.some((kept) => isSameEntry(old, kept)));
 }
 
 function withEntries(order: Order, paramKey: string, [first, ...rivals]: ResultEntry[]): Order {
@@ -55,14 +79,15 @@ function saveRow(
   const objection = whyNoEntry(order, param.key, command.attempt);
   if (objection) throw new Refusal('STEP_NOT_ALLOWED', objection);
 
-  const before = entriesOf(order.results.find(({ paramKey }) => paramKey === param.key));
+  const before = entriesFor(order, param.key);
   const after = mergeEntries(before, param, input, stamp);
   const saved = withEntries(order, param.key, after);
-  const gone = before.filter(
-    (old) =>
-      !after.some((kept) => kept.value === old.value && kept.notPerformed === old.notPerformed),
-  );
-  if (gone.length === 0 && after.length === before.length) return saved;
+  const gone = goneFrom(before, after);
+  if (gone.length === 0 && after.length === before.length) {
+    if (isPastQc(order) && after.some(needsNote) && !before.some(needsNote))
+      throw invalid(param.key, `${param.name}: QC is complete, so its note cannot be removed.`);
+    return saved;
+  }
 
   if (isPastQc(order)) {
     if (!command.reason?.trim())

@@ -11,6 +11,10 @@ export function entriesOf(result: Result | null | undefined): ResultEntry[] {
   return [first, ...rivals];
 }
 
+export function isSameEntry(one: ResultEntry, other: ResultEntry): boolean {
+  return one.value === other.value && one.notPerformed === other.notPerformed;
+}
+
 export function newEntry(stamp: Stamp, content: Partial<ResultEntry>): ResultEntry {
   return {
     value: null,
@@ -70,8 +74,6 @@ export function mergeEntries(
 
   const entry = readEntry(param, input, stamp);
   if (!entry) return entries.filter((old) => !known(old));
-  const same = entries.find(
-    (old) => old.value === entry.value && old.notPerformed === entry.notPerformed,
-  );
+  const same = entries.find((old) => isSameEntry(old, entry));
   return [...entries.filter((old) => old !== same && !known(old)), noted(same ?? entry)];
 }

@@ -176,6 +176,27 @@ test('two values for one row are both kept until somebody picks', async ({ lab }
   );
 });
 
+test("a client that does not say what it saw never replaces a colleague's value in silence", async ({
+  lab,
+}) => {
+  const order = await lab.order({}, 'processing');
+  const told = async () =>
+    (await lab.technician.ok.get('/notifications')).items.filter(
+      ({ kind }) => kind === 'result_conflict',
+    );
+  await save(lab.owner, order, { value: '97' });
+  await save(lab.owner, order, { value: '96' });
+  await save(lab.technician, order, { value: '98', seen: ['96'] });
+  await save(lab.owner, order, { value: '98' });
+  expect(await told()).toEqual([]);
+
+  await save(lab.owner, order, { value: '89' });
+  await step(lab.owner, order, 'complete_qc');
+  expect(await told()).toMatchObject([
+    { title: 'Glucose: was 98 mg/dL (Arun Nair), now 89 mg/dL (Anita Rao)', read: false },
+  ]);
+});
+
 test("a note never acknowledges a colleague's value that its writer did not see", async ({
   lab,
 }) => {
@@ -234,6 +255,7 @@ test('a correction needs a reason, keeps the old value and outdates the report',
   expect((await release()).error.message).toMatch(/needs a note/);
   await save(technician, order, { ackNote: NOTE });
   expect((await release()).reportStatus).toBe('current');
+  expect((await save(technician, order, { ackNote: '' })).error.message).toMatch(/be removed/);
 });
 
 test('the database refuses to change a step event', async ({ world, lab }) => {

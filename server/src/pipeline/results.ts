@@ -1,7 +1,7 @@
 import type { Order, ResultsCommand } from '@vialdesk/domain/contracts/orders';
 import { describeAlert } from '@vialdesk/domain/pipeline/alerts';
 import { Refusal } from '@vialdesk/domain/refusal';
-import { applyResults } from '@vialdesk/domain/results/entry';
+import { applyResults, replacedUnseen } from '@vialdesk/domain/results/entry';
 import type { Tx } from '../db/transact';
 import type { Actor } from '../http/actor';
 import { notify, settleNotifications } from '../notifications/notify';
@@ -11,7 +11,13 @@ function countRivals({ results }: Order): number {
   return results.flatMap(({ rivals }) => rivals).length;
 }
 
-async function announce(tx: Tx, actor: Actor, before: Order, after: Order): Promise<void> {
+async function announce(
+  tx: Tx,
+  actor: Actor,
+  command: ResultsCommand,
+  before: Order,
+  after: Order,
+): Promise<void> {
   const notice = {
     labId: after.labId,
     targetId: after.id,
@@ -26,7 +32,11 @@ async function announce(tx: Tx, actor: Actor, before: Order, after: Order): Prom
       title: `Panic · ${describeAlert(alert)}`,
     });
   }
-  if (countRivals(after) > countRivals(before)) {
+  const [replaced, ...more] = replacedUnseen(before, after, command, actor.id);
+  if (replaced) {
+    const title = more.length > 0 ? `${replaced}, and ${more.length} more` : replaced;
+    await notify(tx, { ...notice, kind: 'result_conflict', title });
+  } else if (countRivals(after) > countRivals(before)) {
     await notify(tx, { ...notice, kind: 'result_conflict' });
   } else if (countRivals(before) > 0 && countRivals(after) === 0) {
     await settleNotifications(tx, { ...notice, kind: 'result_conflict' });
@@ -59,6 +69,6 @@ export async function recordResults(
       return applyResults(order, { ...command, alertOnly: true }, stamp);
     }
   });
-  await announce(tx, actor, before!, after);
+  await announce(tx, actor, command, before!, after);
   return refusal ?? after;
 }

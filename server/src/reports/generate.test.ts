@@ -24,6 +24,8 @@ test('a report prints values as typed, with flags in words and a line to counter
     { key: 'LDL', unit: 'mg/dL', refHigh: '100' },
     { key: 'CRP', unit: 'mg/L', refHigh: '5' },
     { key: 'Albumin', unit: '', kind: 'choice', options },
+    { key: 'Pus', unit: '/hpf', kind: 'text', refLow: '0', refHigh: '5' },
+    { key: 'Casts', unit: '/lpf', kind: 'text' },
   ];
   const order = await lab.order(
     { tests: [electrolytes, bloodCount, { ...glucose, params }], referrerName: 'Dr Menon' },
@@ -38,6 +40,8 @@ test('a report prints values as typed, with flags in words and a line to counter
     LDL: '130',
     CRP: '<5',
     Albumin: '2+',
+    Pus: '2-4',
+    Casts: 'Hyaline 1-2, granular 0-1',
   };
   const results = Object.entries(values).map(([paramKey, value]) => ({
     paramKey,
@@ -59,10 +63,12 @@ test('a report prints values as typed, with flags in words and a line to counter
     'Chloride Not performed: No reagent',
     'Basophils 0 %',
     'LDL 130 mg/dL up to 100 High CRP <5 mg/L up to 5 Albumin 2+ Nil Abnormal',
-    'Countersigned by Released by Arun Nair',
+    'Pus 2-4 /hpf 0–5',
+    'Casts Hyaline 1-2, granular 0-1 Unit: /lpf',
   ]) {
     expect(text).toContain(line);
   }
+  expect(text).toMatch(/Released by Arun Nair, Technician .* IST Countersigned by/);
   expect(text).not.toMatch(/signatory|preview|amended/i);
 });
 
@@ -216,6 +222,7 @@ test('labels are a 50 × 25 mm page for each tube, and a scan finds the order', 
   const pages = await pagesAt(lab.frontdesk, path);
 
   expect(pages.map(({ size }) => size)).toEqual(Array(3).fill([50, 25]));
+  expect(pages[0].text).toContain(second.patientName);
   const scanned = (await Promise.all(pages.map((page) => page.scan()))).flat();
   expect(scanned).toEqual([...second.tubes, ...first.tubes].map(({ barcode }) => barcode));
   expect((await lab.technician.ok.get(`/orders?q=${scanned[2]}`)).items).toMatchObject([

@@ -35,16 +35,19 @@ function flagOf({ param, result }: ResultRow): SheetRow['flag'] {
   return { label: critical ? `Critical ${direction}` : flagLabels[direction], direction, critical };
 }
 
+/** A text such as `2-4` or `Pale yellow` stands in the result column, beside its unit and range. */
+const SHORT_TEXT = 16;
+
 function rowOf(row: ResultRow): SheetRow {
   const { param, result } = row;
-  return {
-    name: param.name,
-    value: result?.value ?? `Not performed: ${result?.notPerformed}`,
-    prose: param.kind === 'text' || result?.value == null,
-    flag: flagOf(row),
-    unit: param.unit,
-    range: rangeText(param),
-  };
+  const { name, unit } = param;
+  const range = rangeText(param);
+  const cells = { name, unit, range, flag: flagOf(row) };
+  const value = result?.value;
+  if (!value) return { ...cells, prose: true, value: `Not performed: ${result?.notPerformed}` };
+  if (param.kind !== 'text' || value.length <= SHORT_TEXT) return { ...cells, prose: false, value };
+  const key = oneLine(unit && `Unit: ${unit}`, range && `Reference interval: ${range}`);
+  return { ...cells, prose: true, value: key ? `${value}\n${key}` : value };
 }
 
 function sectionsOf(order: Order): SheetSection[] {

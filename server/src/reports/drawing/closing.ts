@@ -46,13 +46,15 @@ function drawSignature(
     write(`Released electronically on ${when}`, small);
     return;
   }
-  y += 26;
-  rule(pdf, x + 40, y - 3, SIGNATURE_WIDTH - 40, { colour: colours.ink });
-  write(releaser.credentials ? 'Signed on release' : 'Countersigned by', { size: 8.5, bold: true });
+  // Under the line, the releaser's name would read as that of the person who signs on it.
   if (statusUrl) {
+    y = top - 4;
     write(`Released by ${releaser.name}, ${releaser.role}`, small);
     write(when, small);
   }
+  y = top + QR_SIDE - 8;
+  rule(pdf, x + 40, y - 3, SIGNATURE_WIDTH - 40, { colour: colours.ink });
+  write(releaser.credentials ? 'Signed on release' : 'Countersigned by', { size: 8.5, bold: true });
 }
 
 export function drawClosing(pdf: Pdf, sheet: ReportSheet, top: number): void {

@@ -20,8 +20,9 @@ export interface LabelSheet {
 const SIZE: [number, number] = [50 * MM, 25 * MM];
 const EDGE = 2 * MM;
 const WIDTH = SIZE[0] - 2 * EDGE;
+const SMALLEST = 5.5;
 
-/** One line with a text at each end. The right one is short, and the left one gives way. */
+/** A text at each end. The right one is short. The left one shrinks, and only then wraps. */
 function writeEnds(
   pdf: Pdf,
   left: string,
@@ -33,11 +34,15 @@ function writeEnds(
   const line = { ...face, width: WIDTH / 2, maxLines: 1, colour: colours.black };
   const taken = right ? measureText(pdf, right, line).width + 4 : 0;
   writeText(pdf, right, EDGE + WIDTH / 2, y, { ...line, align: 'right' });
-  writeText(pdf, left, EDGE, y, { ...line, width: WIDTH - taken, minSize: 5.5 });
+  const room = { ...line, width: WIDTH - taken, minSize: SMALLEST };
+  const smallest = { ...room, size: SMALLEST, maxLines: face.maxLines ?? 1 };
+  const isTooLong = measureText(pdf, left, { ...smallest, width: Infinity }).width > room.width;
+  if (isTooLong) writeText(pdf, left, EDGE, y - 1, smallest);
+  else writeText(pdf, left, EDGE, y, room);
 }
 
 function drawLabel(pdf: Pdf, label: TubeLabel): void {
-  writeEnds(pdf, label.patientName, label.ageAndSex, 3.5, { size: 8, bold: true });
+  writeEnds(pdf, label.patientName, label.ageAndSex, 3.5, { size: 8, bold: true, maxLines: 2 });
   drawBarcode(pdf, label.barcode, { x: 2.5 * MM, y: 6.4 * MM, width: 45 * MM, height: 7.8 * MM });
   writeEnds(pdf, label.barcode, label.day, 40.5, { size: 7, bold: true });
   writeEnds(pdf, label.specimen, '', 50, { size: 6 });

@@ -22,3 +22,14 @@ test("the machine's own daylight saving moves no day", () => {
   expect(calendar.daysBetween('2027-03-13', '2027-03-15')).toBe(2);
   expect(calendar.fromLocalDate(calendar.toLocalDate('2027-03-14'))).toBe('2027-03-14');
 });
+
+test.each([
+  [0.2, 'under 1 min'],
+  [-25, '25 min'],
+  [59.8, '1 h'],
+  [80, '1 h 20 min'],
+  [850, '14 h'],
+  [4400, '3 days'],
+])('%d minutes read %s', (minutes, text) => {
+  expect(calendar.formatDuration(minutes * 60_000)).toBe(text);
+});

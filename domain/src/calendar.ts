@@ -1,4 +1,9 @@
-import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import {
+  millisecondsInDay,
+  millisecondsInMinute,
+  minutesInDay,
+  minutesInHour,
+} from 'date-fns/constants';
 import { format } from 'date-fns/format';
 
 /** A day in Indian Standard Time, as `YYYY-MM-DD`. */
@@ -64,4 +69,15 @@ export function formatTime(instant: Instant): string {
 /** `7 Jan 2027, 14:05` in IST. */
 export function formatDayAndTime(instant: Instant): string {
   return `${formatDay(dayOf(instant))}, ${formatTime(instant)}`;
+}
+
+/** `40 min`, `1 h 20 min`, `14 h` or `3 days`, whichever way the span runs. */
+export function formatDuration(ms: number): string {
+  const minutes = Math.round(Math.abs(ms) / millisecondsInMinute);
+  if (minutes < 1) return 'under 1 min';
+  if (minutes < minutesInHour) return `${minutes} min`;
+  if (minutes >= 2 * minutesInDay) return `${Math.floor(minutes / minutesInDay)} days`;
+  const hours = Math.floor(minutes / minutesInHour);
+  const rest = minutes % minutesInHour;
+  return rest && hours < 10 ? `${hours} h ${rest} min` : `${hours} h`;
 }

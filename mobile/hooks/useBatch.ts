@@ -1,7 +1,7 @@
 import { useState } from 'react';
+import { subjectOf } from '@vialdesk/domain/bookings/patient';
 import type { OrderSummary } from '@vialdesk/domain/contracts/orders';
 import { canTake } from '@vialdesk/domain/pipeline/progress';
-import { subjectOf } from '@/services/orders';
 import { useTakeStep } from './useSteps';
 
 export const batchSteps = ['receive', 'verify', 'start'] as const;

@@ -1,3 +1,4 @@
+import { subjectOf } from '@vialdesk/domain/bookings/patient';
 import type { OrderSummary, StepCommand } from '@vialdesk/domain/contracts/orders';
 import { nextAction, type NextAction } from '@vialdesk/domain/pipeline/progress';
 import { eventLabels } from '@vialdesk/domain/pipeline/terms';
@@ -5,7 +6,6 @@ import type { Action } from '@/components/ui/Button';
 import { toast } from '@/components/ui/Toast';
 import { useDevice } from '@/contexts/DeviceContext';
 import { useCan } from '@/contexts/SessionContext';
-import { subjectOf } from '@/services/orders';
 import type { Outcome } from '@/services/outbox/actions';
 import { useNav } from './useNav';
 import { useEnqueue } from './useOutbox';

@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand';
+import { subjectOf } from '@vialdesk/domain/bookings/patient';
 import type { Param } from '@vialdesk/domain/contracts/lab-tests';
 import type { Result, Stamp } from '@vialdesk/domain/contracts/order-parts';
 import { saveResults, type Order, type ResultInput } from '@vialdesk/domain/contracts/orders';
@@ -7,7 +8,6 @@ import { Refusal } from '@vialdesk/domain/refusal';
 import { applyResults, seenValues } from '@vialdesk/domain/results/entry';
 import { paramsOf, qcBlockers, type Blocker } from '@vialdesk/domain/results/rows';
 import { isBlank, readValue, valueText } from '@vialdesk/domain/results/values';
-import { subjectOf } from './orders';
 import type { Draft } from './outbox/item';
 import { tryRule } from './queuedWork';
 import { createTurns } from './timing';

@@ -6,7 +6,6 @@ import {
   type Day,
   type Instant,
 } from '@vialdesk/domain/calendar';
-import { millisecondsInMinute, minutesInDay, minutesInHour } from 'date-fns/constants';
 
 const twoDigits = (value: number): string => String(value).padStart(2, '0');
 
@@ -16,17 +15,6 @@ export function formatCountdown(ms: number): string {
   const hours = Math.floor(seconds / 3600);
   const rest = `${twoDigits(Math.floor(seconds / 60) % 60)}:${twoDigits(seconds % 60)}`;
   return hours ? `${hours}:${rest}` : rest;
-}
-
-/** `40 min`, `1 h 20 min`, `14 h` or `3 days`, whichever way the span runs. */
-export function formatDuration(ms: number): string {
-  const minutes = Math.round(Math.abs(ms) / millisecondsInMinute);
-  if (minutes < 1) return 'under 1 min';
-  if (minutes < minutesInHour) return `${minutes} min`;
-  if (minutes >= 2 * minutesInDay) return `${Math.floor(minutes / minutesInDay)} days`;
-  const hours = Math.floor(minutes / minutesInHour);
-  const rest = minutes % minutesInHour;
-  return rest && hours < 10 ? `${hours} h ${rest} min` : `${hours} h`;
 }
 
 const nearDays: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };

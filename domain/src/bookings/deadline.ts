@@ -35,10 +35,3 @@ export function whyNoAnswer(
     ? new Refusal('BOOKING_EXPIRED', 'Booking expired')
     : null;
 }
-
-/** `02:41`, or `1:02:41` from an hour up. */
-export function formatCountdown(msLeft: number): string {
-  const seconds = Math.max(0, Math.ceil(msLeft / 1000));
-  const clock = new Date(seconds * 1000).toISOString().slice(14, 19);
-  return seconds < 3600 ? clock : `${Math.floor(seconds / 3600)}:${clock}`;
-}

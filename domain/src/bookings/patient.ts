@@ -25,3 +25,8 @@ export function ageAndSex({ patientAge, patientSex }: Omit<Patient, 'patientName
 export function patientLine(patient: Patient): string {
   return [patient.patientName, ageAndSex(patient)].filter(Boolean).join(' · ');
 }
+
+/** `Meera Iyer · ORD-24081`. Only for what is shown inside the app. */
+export function subjectOf(order: { id: string; patientName: string }): string {
+  return `${order.patientName} · ${order.id}`;
+}

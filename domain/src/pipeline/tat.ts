@@ -1,21 +1,11 @@
 import { addHours } from 'date-fns/addHours';
-import { millisecondsInMinute, minutesInDay, minutesInHour } from 'date-fns/constants';
-import type { Instant } from '../calendar';
+import { millisecondsInMinute } from 'date-fns/constants';
+import { formatDuration, type Instant } from '../calendar';
 import type { TestRef } from '../contracts/lab-tests';
 import type { OrderSummary } from '../contracts/orders';
 
 export function tatDueFor(receivedAt: string, tests: TestRef[]): string {
   return addHours(receivedAt, Math.max(...tests.map((test) => test.tatHours))).toISOString();
-}
-
-/** `40 min`, `2 h 15 min`, `5 h` or `3 days`: the longer the time, the less detail. */
-export function formatMinutes(exact: number): string {
-  const minutes = Math.round(exact);
-  if (minutes < minutesInHour) return `${minutes} min`;
-  if (minutes >= 2 * minutesInDay) return `${Math.floor(minutes / minutesInDay)} days`;
-  const hours = Math.floor(minutes / minutesInHour);
-  const rest = minutes % minutesInHour;
-  return rest === 0 || hours >= 10 ? `${hours} h` : `${hours} h ${rest} min`;
 }
 
 export interface Tat {
@@ -32,7 +22,7 @@ export function tatOf(
   if (!receivedAt || !tatDueAt) return null;
   const due = Date.parse(tatDueAt);
   const left = due - new Date(doneAt ?? now).getTime();
-  const span = formatMinutes(Math.max(1, Math.abs(left) / millisecondsInMinute));
+  const span = formatDuration(Math.max(millisecondsInMinute, Math.abs(left)));
   if (doneAt) {
     return left < 0
       ? { state: 'missed', label: `Reported ${span} late` }

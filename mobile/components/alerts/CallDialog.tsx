@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useForm, useFormState, useWatch } from 'react-hook-form';
+import { subjectOf } from '@vialdesk/domain/bookings/patient';
 import { logCall, type Alert } from '@vialdesk/domain/contracts/alerts';
 import type { Order } from '@vialdesk/domain/contracts/orders';
 import { describeAlert } from '@vialdesk/domain/pipeline/alerts';
@@ -9,7 +10,6 @@ import { Dialog } from '@/components/ui/Dialog';
 import { FormCheckbox, FormChoices, FormText } from '@/components/ui/FormFields';
 import { useEnqueue } from '@/hooks/useOutbox';
 import { problemWith } from '@/hooks/useSteps';
-import { subjectOf } from '@/services/orders';
 import { optionsOf } from '@/utils/options';
 
 interface Props {

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
+import { formatDuration } from '@vialdesk/domain/calendar';
 import type { Alert } from '@vialdesk/domain/contracts/alerts';
 import { describeAlert } from '@vialdesk/domain/pipeline/alerts';
 import { Banner } from '@/components/ui/Banner';
 import { useNow } from '@/hooks/useClock';
 import { useNav } from '@/hooks/useNav';
 import { useIsOnlyOnPhone } from '@/hooks/useOrders';
-import { formatDuration } from '@/utils/time';
 
 export const NOBODY_ALERTED = 'Nobody else has been alerted yet';
 

@@ -1,3 +1,4 @@
+import { formatDuration } from '@vialdesk/domain/calendar';
 import type { LabQuality } from '@vialdesk/domain/contracts/quality';
 import { rejectionReasonLabels } from '@vialdesk/domain/pipeline/terms';
 import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
@@ -7,7 +8,6 @@ import { KeyValue } from '@/components/ui/KeyValue';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Text } from '@/components/ui/Text';
-import { formatDuration } from '@/utils/time';
 
 function duration(minutes: number | null): string {
   return minutes === null ? 'None yet' : formatDuration(minutesToMilliseconds(minutes));

@@ -1,3 +1,4 @@
+import { subjectOf } from '@vialdesk/domain/bookings/patient';
 import { formatTime } from '@vialdesk/domain/calendar';
 import { describeAlert, ESCALATION_MINUTES, withBreach } from '@vialdesk/domain/pipeline/alerts';
 import { subMinutes } from 'date-fns/subMinutes';
@@ -7,7 +8,6 @@ import { isOnTheClock, orders } from '../db/tables/orders';
 import type { Deps } from '../deps';
 import { mailOwners } from '../mail/queue';
 import { notify } from '../notifications/notify';
-import { subjectOf } from '../orders/change';
 import { readOrder } from '../orders/detail';
 import { saveOrder } from '../orders/save';
 import { inBatches } from './batches';

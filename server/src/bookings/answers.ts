@@ -1,4 +1,5 @@
 import { whyNoAnswer } from '@vialdesk/domain/bookings/deadline';
+import { subjectOf } from '@vialdesk/domain/bookings/patient';
 import type { DeclineReason } from '@vialdesk/domain/bookings/terms';
 import type { Booking } from '@vialdesk/domain/contracts/bookings';
 import type { Order } from '@vialdesk/domain/contracts/orders';
@@ -13,7 +14,7 @@ import type { Actor } from '../http/actor';
 import { findLab } from '../labs/queries';
 import { postOrderEntry } from '../ledger/post';
 import { notify, settleNotifications } from '../notifications/notify';
-import { stampOf, subjectOf } from '../orders/change';
+import { stampOf } from '../orders/change';
 import { readOrder } from '../orders/detail';
 import { insertOrder } from '../orders/save';
 import { bookingColumns, toBooking } from './inbox';

@@ -47,8 +47,3 @@ export async function changeOrder(
     after.reportKey === before.reportKey && after.reportStatus === before.reportStatus;
   return sameReport ? after : readOrder(tx.db, actor.labId, id, tx.now);
 }
-
-/** `Meera Iyer · ORD-24081`, for notifications, which are shown only inside the app. */
-export function subjectOf(order: Pick<Order, 'id' | 'patientName'>): string {
-  return `${order.patientName} · ${order.id}`;
-}

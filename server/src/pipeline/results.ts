@@ -1,3 +1,4 @@
+import { subjectOf } from '@vialdesk/domain/bookings/patient';
 import type { Order, ResultsCommand } from '@vialdesk/domain/contracts/orders';
 import { describeAlert } from '@vialdesk/domain/pipeline/alerts';
 import { Refusal } from '@vialdesk/domain/refusal';
@@ -5,7 +6,7 @@ import { applyResults, replacedUnseen } from '@vialdesk/domain/results/entry';
 import type { Tx } from '../db/transact';
 import type { Actor } from '../http/actor';
 import { notify, settleNotifications } from '../notifications/notify';
-import { changeOrder, subjectOf } from '../orders/change';
+import { changeOrder } from '../orders/change';
 
 function countRivals({ results }: Order): number {
   return results.flatMap(({ rivals }) => rivals).length;

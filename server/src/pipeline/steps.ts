@@ -1,10 +1,11 @@
+import { subjectOf } from '@vialdesk/domain/bookings/patient';
 import type { Order, StepCommand } from '@vialdesk/domain/contracts/orders';
 import { applyStep } from '@vialdesk/domain/pipeline/steps';
 import { eventLabels } from '@vialdesk/domain/pipeline/terms';
 import type { Tx } from '../db/transact';
 import type { Actor } from '../http/actor';
 import { notify } from '../notifications/notify';
-import { changeOrder, subjectOf } from '../orders/change';
+import { changeOrder } from '../orders/change';
 
 export async function recordStep(
   tx: Tx,

@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { subjectOf } from '@vialdesk/domain/bookings/patient';
 import type { Order } from '@vialdesk/domain/contracts/orders';
 import type { Replacement } from '@vialdesk/domain/contracts/reports';
 import { applyReport, applyWithdrawal } from '@vialdesk/domain/pipeline/closing';
@@ -10,7 +11,7 @@ import type { Deps } from '../deps';
 import type { Actor } from '../http/actor';
 import { withStagedFile } from '../media/staging';
 import { notify } from '../notifications/notify';
-import { changeOrder, subjectOf } from '../orders/change';
+import { changeOrder } from '../orders/change';
 
 /** What uploading and generating have in common. */
 export interface ReportCall {

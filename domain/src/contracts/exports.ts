@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Day } from '../calendar';
-import { dayIn, pageQuery } from './fields';
+import { pageQuery } from './fields';
 
 export const CSV = 'text/csv';
 
@@ -10,11 +10,18 @@ export interface DayRange {
   to?: Day;
 }
 
+const [FIRST_DAY, LAST_DAY] = ['2000-01-01', '2099-12-31'];
+
+// Programs ask for everything with a bound such as 1970-01-01 or 9999-12-31.
+const boundIn = z.iso
+  .date({ error: 'Use a real date, as YYYY-MM-DD.', abort: true })
+  .overwrite((day) => (day < FIRST_DAY ? FIRST_DAY : day > LAST_DAY ? LAST_DAY : day));
+
 /** The query of every list that can also be had as a file. Add filters with `safeExtend`. */
 export const exportQuery = pageQuery
   .extend({
-    from: dayIn.optional(),
-    to: dayIn.optional(),
+    from: boundIn.optional(),
+    to: boundIn.optional(),
     format: z
       .enum(['json', 'csv'], 'Use json or csv.')
       .optional()

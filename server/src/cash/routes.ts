@@ -17,7 +17,7 @@ import { closeShift, confirm } from './handovers';
 const collectionsCsv: CsvLayout<DaysTakings> = {
   name: 'collections',
   columns: {
-    date: 'text',
+    date: 'date',
     staffName: 'text',
     cash: 'number',
     upi: 'number',

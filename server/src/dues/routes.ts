@@ -13,7 +13,7 @@ const duesCsv: CsvLayout<Due> = {
   columns: {
     orderId: 'text',
     patientName: 'text',
-    date: 'text',
+    date: 'date',
     ageDays: 'number',
     amount: 'number',
     paid: 'number',

@@ -10,25 +10,37 @@ import type { Env } from '../http/api';
 export interface CsvLayout<Item> {
   /** Begins the file's name. */
   name: string;
-  /** The header, in order. A `text` cell that a spreadsheet would run as a formula is escaped. */
-  columns: { [Field in keyof Item]?: 'text' | 'number' };
+  /** The header, in order. A spreadsheet may read a `number` or `date`, and must leave `text` be. */
+  columns: { [Field in keyof Item]?: CellKind };
 }
+
+type CellKind = 'text' | 'number' | 'date';
 
 const BATCH_ROWS = 1000;
 
-function optionsFor(columns: Record<string, string | undefined>): Options {
+const NOTATION = /jan|feb|mar|apr|may|jun|jul|aug|sept?|oct|nov|dec|[ap]m|(?<=\d)e/gi;
+
+/** Excel would show `004512` as 4512, a 12-digit UTR as 7.01E+11, and `DEC-01` as a date. */
+function looksNumeric(text: string): boolean {
+  return /\d/.test(text) && !/\p{L}/u.test(text.replace(NOTATION, ''));
+}
+
+function optionsFor(columns: Record<string, CellKind | undefined>): Options {
   return {
     columns: Object.keys(columns),
     record_delimiter: 'windows',
-    quoted_match: /[\r\n]/,
+    quoted_match: /[\t\r\n]/,
     escape_formulas: true,
     cast: {
       boolean: (value) => String(value),
-      // A negative amount starts like a formula, and must stay a number.
-      string: (value, { column }) =>
-        value.startsWith('-') && columns[column!] === 'number'
-          ? { value, escape_formulas: false }
-          : value,
+      string(value, { column }) {
+        // A negative amount starts like a formula, and must stay a number.
+        if (columns[column!] !== 'text') {
+          return value.startsWith('-') ? { value, escape_formulas: false } : value;
+        }
+        // A closing tab keeps it text without showing, and a program that trims gets it exactly.
+        return /^[^=+@-]/.test(value) && looksNumeric(value) ? `${value}\t` : value;
+      },
     },
   };
 }

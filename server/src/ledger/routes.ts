@@ -18,9 +18,9 @@ const taxColumns = { taxable: 'number', cgst: 'number', sgst: 'number', igst: 'n
 const ledgerCsv: CsvLayout<LedgerEntry> = {
   name: 'ledger',
   columns: {
-    id: 'text',
+    id: 'number',
     orderId: 'text',
-    date: 'text',
+    date: 'date',
     gross: 'number',
     commission: 'number',
     ...taxColumns,
@@ -30,11 +30,11 @@ const ledgerCsv: CsvLayout<LedgerEntry> = {
   },
 };
 
-const gstCsv: CsvLayout<GstMonth> = { name: 'gst', columns: { month: 'text', ...taxColumns } };
+const gstCsv: CsvLayout<GstMonth> = { name: 'gst', columns: { month: 'date', ...taxColumns } };
 
 const revenueCsv: CsvLayout<RevenueDay> = {
   name: 'revenue',
-  columns: { date: 'text', revenue: 'number', collected: 'number', outstanding: 'number' },
+  columns: { date: 'date', revenue: 'number', collected: 'number', outstanding: 'number' },
 };
 
 export function ledgerRoutes(api: Api, deps: Deps): void {

@@ -13,12 +13,12 @@ const settlementsCsv: CsvLayout<Settlement> = {
   name: 'settlements',
   columns: {
     id: 'text',
-    periodFrom: 'text',
-    periodTo: 'text',
+    periodFrom: 'date',
+    periodTo: 'date',
     amount: 'number',
     status: 'text',
     bankRef: 'text',
-    paidAt: 'text',
+    paidAt: 'date',
   },
 };
 

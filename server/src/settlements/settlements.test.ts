@@ -56,6 +56,20 @@ test('payouts are filtered by period and status, paged and exported', async ({ w
   );
 });
 
+test('a bank reference that a spreadsheet would convert stays text', async ({ world, lab }) => {
+  const cellOf = async (bankRef) => {
+    await post(world, lab, 'a', { bankRef });
+    const file = String(await lab.owner.ok.get('/settlements?format=csv'));
+    return /,2026-12-07,112480.00,scheduled,(.*),\r\n$/.exec(file)[1];
+  };
+  for (const bankRef of ['004512', '700712345678', '4821E5', '12/07', 'DEC-01']) {
+    expect(await cellOf(bankRef)).toBe(`"${bankRef}\t"`);
+  }
+  for (const bankRef of ['N4821', 'UTR123', 'HDFCR52027010712345678']) {
+    expect(await cellOf(bankRef)).toBe(bankRef);
+  }
+});
+
 test('a payout with a backwards period or an unknown lab is refused', async ({ world, lab }) => {
   expect((await post(world, lab, 'a', { periodTo: '2026-11-01' })).status).toBe(422);
   expect((await post(world, lab, 'a', { labId: 'nowhere' })).status).toBe(404);

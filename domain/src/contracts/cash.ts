@@ -33,7 +33,7 @@ export const handoverSchema = drawerSchema
     confirmedAt: instantOut.nullable(),
     confirmationNote: z.string().nullable(),
     difference: amountOut.describe('The latest count less `cash`: negative when short'),
-    cashCorrectedLater: amountOut.describe('Reversed or written off after the handover'),
+    correctedLater: byMethodSchema.describe('Reversed or written off after the handover'),
   })
   .meta({ id: 'Handover' });
 export type Handover = z.infer<typeof handoverSchema>;

@@ -19,12 +19,13 @@ import { TitledAmount } from './TitledAmount';
 
 export function HandoverCard({ handover }: { handover: Handover }): ReactNode {
   const { id, staffName, countedCash, receivedCash, difference, confirmedByName } = handover;
-  const { note, confirmationNote, cashCorrectedLater } = handover;
+  const { note, confirmationNote } = handover;
   const now = useNow(60_000);
   const confirmation = useConfirmHandover();
   const mayConfirm = useCan('correctAccounts') && !confirmedByName;
   const [isConfirming, setIsConfirming] = useState(false);
   const otherMethods = describeByMethod({ ...handover, cash: ZERO });
+  const correctedLater = describeByMethod(handover.correctedLater);
 
   return (
     <Card label={`Handover by ${staffName}`} variant={confirmedByName ? 'plain' : 'outlined'}>
@@ -50,12 +51,9 @@ export function HandoverCard({ handover }: { handover: Handover }): ReactNode {
       {confirmationNote ? (
         <Strip icon="chatbox-outline" text={`${confirmedByName}: ${confirmationNote}`} />
       ) : null}
-      {cashCorrectedLater !== ZERO && (
-        <Strip
-          icon="arrow-undo-outline"
-          text={`${formatRupees(cashCorrectedLater)} of this cash was reversed or refunded later`}
-        />
-      )}
+      {correctedLater ? (
+        <Strip icon="arrow-undo-outline" text={`Reversed or refunded since: ${correctedLater}`} />
+      ) : null}
       {mayConfirm && <Button compact label="Confirm" onPress={() => setIsConfirming(true)} />}
       {isConfirming && (
         <CountDialog

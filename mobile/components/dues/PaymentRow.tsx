@@ -40,6 +40,10 @@ export function PaymentRow(props: { payment: Payment; linksToReceipt?: boolean }
   const who = payment.recordedByName + (sentByName ? `, through ${sentByName}` : '');
   const detail = reverses ? payment.reason : describeInstrument(payment);
   const clearing = !reverses && chequeStatus !== 'reversed' && chequeStatus;
+  const whoseCash =
+    payment.method === 'cash'
+      ? ` It comes out of ${payment.recordedByName}’s drawer or, after a handover, out of the cash handed over.`
+      : '';
 
   return (
     <>
@@ -77,7 +81,7 @@ export function PaymentRow(props: { payment: Payment; linksToReceipt?: boolean }
       {isReversing && (
         <ReasonDialog
           title={`Reverse ${amount}?`}
-          message={`The whole payment is taken back, and ${amount} is due again on ${orderId}.`}
+          message={`The whole payment is taken back, and ${amount} is due again on ${orderId}.${whoseCash}`}
           icon="arrow-undo-outline"
           actionLabel="Reverse payment"
           done={`${amount} reversed`}

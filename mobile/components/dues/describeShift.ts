@@ -6,5 +6,5 @@ import { counted } from '@/utils/words';
 export function describeShift({ receipts, since }: Drawer, now: number): string {
   if (!since) return 'Nothing to hand over';
   const start = formatWhen(since, now).replace('Today ', '').replace('Yesterday', 'yesterday');
-  return `${counted(receipts, 'receipt')} since ${start}`;
+  return `${receipts > 0 ? counted(receipts, 'receipt') : 'Held'} since ${start}`;
 }

@@ -62,7 +62,7 @@ describe('handover', () => {
 
     expect(await cashOf(lab.frontdesk)).toBe('200.00');
     expect((await lab.owner.ok.get('/handovers')).items).toEqual([
-      { ...closed, cashCorrectedLater: '500.00' },
+      { ...closed, correctedLater: { cash: '500.00', upi: '0.00', card: '0.00', cheque: '0.00' } },
     ]);
     const [yesterday, today] = [dayOf(takenAt), dayOf(world.clock.now())];
     expect(

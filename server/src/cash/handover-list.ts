@@ -1,6 +1,7 @@
 import type { Handover } from '@vialdesk/domain/contracts/cash';
 import { idIn, instantIn, type Page, type PageQuery } from '@vialdesk/domain/contracts/fields';
-import { minus, ZERO, type Amount } from '@vialdesk/domain/money/amount';
+import { minus, type Amount } from '@vialdesk/domain/money/amount';
+import { totalsByMethod, type Method } from '@vialdesk/domain/payments/methods';
 import { can } from '@vialdesk/domain/permissions';
 import { and, desc, eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
@@ -13,18 +14,21 @@ export type HandoverRow = typeof handovers.$inferSelect;
 
 const cursorKey = z.tuple([z.boolean(), instantIn, idIn]);
 
-const cashCorrectedLater = sql<Amount>`(
-  select coalesce(-sum(p.amount), 0.00) from payments p
-  where p.after_handover and p.method = 'cash'
-    and p.collector_id = handovers.staff_id and p.shift = handovers.shift
-) + (
-  select coalesce(sum(s.amount), 0.00)
-  from unapplied_settlements s join unapplied_money m on m.id = s.unapplied_id
-  where s.lab_id = handovers.lab_id and s.after_handover and m.method = 'cash'
-    and m.collector_id = handovers.staff_id and m.shift = handovers.shift
-)`;
+type Correction = { method: Method; amount: Amount };
 
-export function toHandover(row: HandoverRow, cashCorrectedLater: Amount = ZERO): Handover {
+const corrections = sql<Correction[]>`(
+  select coalesce(json_agg(json_build_object('method', method, 'amount', amount::text)), '[]')
+  from (
+    select p.method, -p.amount as amount from payments p
+    where p.after_handover and p.collector_id = handovers.staff_id and p.shift = handovers.shift
+    union all
+    select m.method, s.amount
+    from unapplied_settlements s join unapplied_money m on m.id = s.unapplied_id
+    where s.lab_id = handovers.lab_id and s.after_handover
+      and m.collector_id = handovers.staff_id and m.shift = handovers.shift
+  ) as later)`;
+
+export function toHandover(row: HandoverRow, later: Correction[] = []): Handover {
   const { labId, shift, ...shown } = row;
   return {
     ...shown,
@@ -32,16 +36,16 @@ export function toHandover(row: HandoverRow, cashCorrectedLater: Amount = ZERO):
     handedOverAt: row.handedOverAt.toISOString(),
     confirmedAt: row.confirmedAt?.toISOString() ?? null,
     difference: minus(row.receivedCash ?? row.countedCash, row.cash),
-    cashCorrectedLater,
+    correctedLater: totalsByMethod(later),
   };
 }
 
 export async function readHandover(db: Db, labId: string, id: string): Promise<Handover> {
   const [row] = await db
-    .select({ handover: handovers, cashCorrectedLater })
+    .select({ handover: handovers, corrections })
     .from(handovers)
     .where(and(eq(handovers.id, id), eq(handovers.labId, labId)));
-  return toHandover(row!.handover, row!.cashCorrectedLater);
+  return toHandover(row!.handover, row!.corrections);
 }
 
 export async function pageOfHandovers(
@@ -53,7 +57,7 @@ export async function pageOfHandovers(
   const everyone = of === 'everyone' && can(actor.role, 'correctAccounts');
   const sortKey = [sql`(${handovers.confirmedAt} is null)`, handovers.handedOverAt, handovers.id];
   const rows = await db
-    .select({ handover: handovers, cashCorrectedLater })
+    .select({ handover: handovers, corrections })
     .from(handovers)
     .where(
       and(
@@ -68,6 +72,6 @@ export async function pageOfHandovers(
     rows,
     limit,
     ({ handover }) => [handover.confirmedAt === null, handover.handedOverAt, handover.id],
-    (row) => toHandover(row.handover, row.cashCorrectedLater),
+    (row) => toHandover(row.handover, row.corrections),
   );
 }

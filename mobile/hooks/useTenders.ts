@@ -18,9 +18,12 @@ export interface Tenders {
   typed: TenderValues[];
   add(): void;
   remove(place: number): void;
-  /** Makes the last amount that nobody has typed cover the rest of the due. */
+  /** Makes the last amount that is not yet fixed cover the rest of the due. */
   refill(newDue?: Amount): void;
 }
+
+/** Once there is a reference, the transfer, slip or cheque was for the amount then in view. */
+const isFixed = (tender: TenderValues): boolean => tender.isTyped || tender.reference.trim() !== '';
 
 /**
  * The methods of one collection. Amounts move only when the user acts: if a colleague collects
@@ -39,7 +42,7 @@ export function useTenders(due: Amount): Tenders {
 
   function refill(newDue?: Amount): void {
     const tenders = form.getValues('tenders');
-    const place = tenders.map((tender) => tender.isTyped).lastIndexOf(false);
+    const place = tenders.map(isFixed).lastIndexOf(false);
     if (place < 0) return;
     const others = tenders.filter((_, each) => each !== place);
     form.setValue(`tenders.${place}.amount`, amountText(restOf(newDue ?? due, others)));

@@ -7,6 +7,10 @@ test.each([
   ['Rs. 1200/-', '1200.00'],
   ['INR 1,12,480.5', '112480.50'],
   ['1200 rs', '1200.00'],
+  ['Rs: 1200/- only', '1200.00'],
+  ['Rupees 1200 only', '1200.00'],
+  ['Re. 1/-', '1.00'],
+  ['₹.50', '50.00'],
   ['1200.5', '1200.50'],
 ])('%j reads as %s', (typed, value) => {
   expect(readAmount(typed)).toEqual({ ok: true, value });

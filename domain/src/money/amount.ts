@@ -28,8 +28,8 @@ export function exceeds(amount: Amount, limit: Amount): boolean {
 /** Reads rupees as people write them: `₹1,200`, `Rs. 1200/-`, `1200.5`. */
 export function readAmount(typed: string): Reading<Amount> {
   const text = plainTyping(typed)
-    .replace(/^(?:₹|₨\.?|rs\.?|inr) ?/i, '')
-    .replace(/ ?(?:\/[-=]|₹|rs\.?|inr|rupees)$/i, '');
+    .replace(/^(?:₹|₨|rupees?|r[se]|inr)\.?:? ?/i, '')
+    .replace(/(?: ?\/[-=])?(?: ?(?:₹|rs\.?|inr|rupees?))?(?: ?only)?$/i, '');
   if (text === '') return { ok: false, message: 'Enter an amount.' };
 
   const number = readNumber(text);

@@ -125,6 +125,12 @@ describe('references', () => {
       referenceKey({ method: 'upi', reference: 'UTR-123' }),
     );
   });
+
+  test('a UPI reference pasted with its label is the same reference', () => {
+    const pasted = { method: 'upi', reference: 'UPI Ref No: 7007 1234 5678.' };
+    expect(referenceKey(pasted)).toBe(referenceKey({ method: 'upi', reference: '700712345678' }));
+    expect(unusualReference(pasted)).toBeNull();
+  });
 });
 
 test('receipt numbers name the financial year and fit in 16 characters', () => {

@@ -40,15 +40,21 @@ function squeezed(text: string | null | undefined): string {
     .toUpperCase();
 }
 
+/** A transfer's 12 digits, without a label pasted with them, as in `UPI Ref No: 7007…`. */
+function utrIn(reference: string): string | undefined {
+  return /^\D*(\d{12})\D*$/.exec(squeezed(reference))?.[1];
+}
+
 /** The same for two entries of one transfer, slip or cheque, however each was typed. */
 export function referenceKey({ method, reference, chequeNo }: Instrument): string | null {
   if (method === 'cash' || !reference) return null;
-  return [method, squeezed(reference), method === 'cheque' ? squeezed(chequeNo) : ''].join(':');
+  const code = (method === 'upi' && utrIn(reference)) || squeezed(reference);
+  return [method, code, method === 'cheque' ? squeezed(chequeNo) : ''].join(':');
 }
 
 /** Why a reference deserves a second look. It never stops the payment. */
 export function unusualReference({ method, reference, chequeNo }: Instrument): string | null {
-  if (method === 'upi' && reference && !/^\d{12}$/.test(squeezed(reference))) {
+  if (method === 'upi' && reference && !utrIn(reference)) {
     return 'A UPI reference usually has 12 digits.';
   }
   if (method === 'card' && reference && !/^[\dA-Z]{4,12}$/.test(squeezed(reference))) {
@@ -58,6 +64,17 @@ export function unusualReference({ method, reference, chequeNo }: Instrument): s
     return 'A cheque number usually has 6 digits.';
   }
   return null;
+}
+
+/** Warns of one transfer, slip or cheque entered twice in the same collection. */
+export function repeatedReference(
+  instrument: Instrument,
+  earlier: readonly Instrument[],
+): string | null {
+  const key = referenceKey(instrument);
+  return key && earlier.some((other) => referenceKey(other) === key)
+    ? 'This reference is entered twice.'
+    : null;
 }
 
 export function usedReference(receiptNo: string): string {

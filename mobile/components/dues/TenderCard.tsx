@@ -3,7 +3,7 @@ import { exceeds, formatRupees } from '@vialdesk/domain/money/amount';
 import { changeOf } from '@vialdesk/domain/payments/allocation';
 import { whyChequeIsStale } from '@vialdesk/domain/payments/limits';
 import { methodLabels, type Method } from '@vialdesk/domain/payments/methods';
-import { whyReferenceIsRefused } from '@vialdesk/domain/payments/references';
+import { repeatedReference, whyReferenceIsRefused } from '@vialdesk/domain/payments/references';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
@@ -54,7 +54,8 @@ export function TenderCard({ tenders, place, orderIds, onSubmit }: Props): React
   const at = `tenders.${place}` as const;
   const tender = tenders.typed[place] ?? form.getValues(at);
   const { method, chequeDate } = tender;
-  const warning = useReferenceWarning(tender);
+  const warning =
+    useReferenceWarning(tender) ?? repeatedReference(tender, tenders.typed.slice(0, place));
   const forbidden = whyReferenceIsRefused(tender) ?? undefined;
   const today = useToday();
   const amount = amountSoFar(tender.amount);

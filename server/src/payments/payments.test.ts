@@ -53,10 +53,10 @@ describe('recording a payment', () => {
     for (const [typed, amount] of Object.entries(read)) {
       expect((await pay(lab.frontdesk, order, cash(typed))).amount).toBe(amount);
     }
-    for (const amount of ['12.345', '0', -5, '', null]) {
+    for (const amount of ['12.345', '0', -5, '', null, 'x'.repeat(41)]) {
       const { body } = await lab.frontdesk.post('/payments', {
         orderId: order.id,
-        ...cash(amount),
+        ...cash(amount, { cashGiven: 2000 }),
       });
       expect(body.error).toMatchObject({ code: 'INVALID', field: 'amount' });
     }
@@ -88,6 +88,10 @@ describe('recording a payment', () => {
     const second = await pay(lab.frontdesk, order, upi(100, '7007 1234 5678'));
     expect(first.warnings).toEqual([]);
     expect(second.warnings).toEqual([`This reference is already on receipt ${first.receiptNo}.`]);
+    const twice = collection([[order, 200]], card(100), card(100));
+    expect((await lab.frontdesk.ok.post('/collections', twice)).warnings).toEqual([
+      'This reference is entered twice.',
+    ]);
 
     const other = await world.createLab();
     expect(await other.owner.ok.post('/payments/reference-use', upi())).toEqual({

@@ -1,5 +1,6 @@
 import {
   referenceKey,
+  repeatedReference,
   unusualReference,
   usedReference,
   type Instrument,
@@ -43,9 +44,13 @@ export async function referenceWarnings(
   instruments: readonly Instrument[],
 ): Promise<string[]> {
   const warnings = [];
-  for (const instrument of instruments) {
+  for (const [place, instrument] of instruments.entries()) {
     const receiptNo = await findReceiptUsing(db, labId, instrument);
-    warnings.push(receiptNo && usedReference(receiptNo), unusualReference(instrument));
+    warnings.push(
+      receiptNo && usedReference(receiptNo),
+      repeatedReference(instrument, instruments.slice(0, place)),
+      unusualReference(instrument),
+    );
   }
   return warnings.filter((warning) => warning !== null);
 }

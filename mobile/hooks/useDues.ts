@@ -36,9 +36,11 @@ export function useDues({
   const source = usePagedResource(duesResource({ q, band, sort }), { keepPrevious: true });
   const findKnown = useKnownDues();
 
-  if (!source.data && source.error?.isConnection && (q || band || sort)) {
-    const rows = findKnown((order) => !q || matchesSearch(order, q))
-      .filter((due) => isListed(due) && (!band || bandOf(due.ageDays) === band))
+  const isCutOff = !source.data && source.error?.isConnection;
+  const known = isCutOff ? findKnown(() => true).filter(isListed) : [];
+  if (known.length > 0) {
+    const rows = known
+      .filter((due) => (!q || matchesSearch(due, q)) && (!band || bandOf(due.ageDays) === band))
       .sort((one, other) => `${one.date} ${one.id}`.localeCompare(`${other.date} ${other.id}`));
     return {
       source: { ...source, data: { items: [], nextCursor: null, totals: null } },

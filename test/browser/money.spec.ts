@@ -46,6 +46,19 @@ test('Acceptance 12: CSV export', async ({ lab, phoneOf }) => {
   await expect(page.getByText('Nothing to export')).toBeVisible();
 });
 
+test('revenue that could not be refreshed says so', async ({ lab, phoneOf }) => {
+  const page = await phoneOf(lab.owner, 'money');
+  await expect(page.getByRole('radio', { name: 'Today, ₹0.00' })).toBeVisible();
+  await page.route('**/revenue', (route) => route.fulfill({ json: {} }));
+  await lab.order({ amount: '700' });
+  await expect(button(page, /This may be out of date/)).toBeVisible();
+
+  await page.unroute('**/revenue');
+  await lab.order({ amount: '300' });
+  await expect(page.getByRole('radio', { name: 'Today, ₹1,000.00' })).toBeVisible();
+  await expect(button(page, /This may be out of date/)).toBeHidden();
+});
+
 test('a new lab sees zeros, and then its first payout as it is posted', async ({
   world,
   lab,

@@ -1,4 +1,5 @@
 import { use, type ReactNode } from 'react';
+import { OutdatedBanner } from '@/components/sync/OutdatedBanner';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { Frame, type FrameProps } from '@/components/ui/Frame';
 import { PlaceContext } from '@/contexts/PlaceContext';
@@ -20,6 +21,7 @@ export function Screen({ title, subtitle, actions, ...frame }: Props): ReactNode
         <DetailHeader title={title ?? place.title} subtitle={subtitle} actions={actions} />
       )}
       {!place.isBeside && <SyncBanner />}
+      {!place.isBeside && <OutdatedBanner />}
     </>
   );
   return <Frame header={header} aboveTabs={place.isTab && !isWide} {...frame} />;

@@ -27,7 +27,7 @@ export interface ChequeState {
 }
 
 export function chequeStatusOf(cheque: ChequeState, today: Day): ChequeStatus {
-  if (cheque.standing === ZERO && cheque.mark !== 'bounced') return 'reversed';
+  if (cheque.standing === ZERO) return 'reversed';
   return cheque.mark ?? (cheque.chequeDate > today ? 'post_dated' : 'to_deposit');
 }
 
@@ -41,10 +41,10 @@ const nextMarks: Record<ChequeStatus, readonly ChequeMark[]> = {
   reversed: [],
 };
 
-type Registered = Omit<ChequeState, 'mark'> & { status: ChequeStatus };
+type Registered = { status: ChequeStatus; chequeDate: Day };
 
 export function marksOffered(cheque: Registered): readonly ChequeMark[] {
-  return cheque.standing === ZERO ? [] : nextMarks[cheque.status];
+  return nextMarks[cheque.status];
 }
 
 export function whyNotMarkable(cheque: Registered, mark: ChequeMark): Refusal | null {
@@ -57,7 +57,7 @@ export function whyNotMarkable(cheque: Registered, mark: ChequeMark): Refusal | 
     bounced: 'has bounced',
     reversed: 'was reversed',
   };
-  const obstacle = obstacles[cheque.standing === ZERO ? 'reversed' : cheque.status];
+  const obstacle = obstacles[cheque.status];
   return new Refusal('CONFLICT', `This cheque ${obstacle}, so it cannot be marked ${mark} now.`);
 }
 

@@ -23,8 +23,11 @@ const whenEmpty: Record<ChequeStatus, { title: string; hint: string }> = {
     hint: 'Mark a cheque deposited to follow it here.',
   },
   cleared: { title: 'No cleared cheques', hint: 'Mark a deposited cheque once the bank pays it.' },
-  bounced: { title: 'No bounced cheques', hint: 'A bounce goes to the owner, who reverses it.' },
-  reversed: { title: 'No reversed cheques', hint: 'These were taken back without a bounce.' },
+  bounced: { title: 'No bounced cheques', hint: 'A bounce waits here until an owner reverses it.' },
+  reversed: {
+    title: 'No reversed cheques',
+    hint: 'A cheque moves here once an owner reverses it.',
+  },
 };
 
 export function ChequesScreen(params: { status?: string }): ReactNode {

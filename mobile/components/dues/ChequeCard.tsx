@@ -12,6 +12,7 @@ import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
 import { Inline } from '@/components/ui/Inline';
+import { ShieldedButton } from '@/components/ui/ShieldedButton';
 import { Strip } from '@/components/ui/Strip';
 import { toast } from '@/components/ui/Toast';
 import { useCan } from '@/contexts/SessionContext';
@@ -41,7 +42,7 @@ export function ChequeCard({ cheque }: { cheque: Cheque }): ReactNode {
   const name = `Cheque ${cheque.chequeNo}`;
   const marks = marksOffered(cheque);
   const onward = marks.find((mark) => mark !== 'bounced');
-  const awaitsReversal = status === 'bounced' && standing !== ZERO;
+  const awaitsReversal = status === 'bounced';
   const reversed = minus(cheque.amount, standing);
 
   const markAs = (mark: ChequeMark): Promise<void> =>
@@ -82,7 +83,7 @@ export function ChequeCard({ cheque }: { cheque: Cheque }): ReactNode {
             />
           )}
           {onward && (
-            <Button
+            <ShieldedButton
               compact
               variant={awaitsReversal ? 'secondary' : 'primary'}
               label={awaitsReversal ? 'Redeposited' : `Mark ${onward}`}
@@ -90,7 +91,7 @@ export function ChequeCard({ cheque }: { cheque: Cheque }): ReactNode {
             />
           )}
           {awaitsReversal && mayReverse && (
-            <Button compact label={`Reverse ${formatRupees(standing)}`} onPress={reverse} />
+            <ShieldedButton compact label={`Reverse ${formatRupees(standing)}`} onPress={reverse} />
           )}
         </ButtonRow>
       )}

@@ -1,7 +1,6 @@
 import type { Day } from '@vialdesk/domain/calendar';
 import type { Cheque, ChequesPage } from '@vialdesk/domain/contracts/cheques';
 import { dayIn, idIn, type PageQuery } from '@vialdesk/domain/contracts/fields';
-import { ZERO } from '@vialdesk/domain/money/amount';
 import {
   chequeStatuses,
   chequeStatusOf,
@@ -17,7 +16,7 @@ import { readCursor, toPage } from '../http/paging';
 
 export type ChequeRow = typeof cheques.$inferSelect;
 
-const cursorKey = z.tuple([z.boolean(), dayIn, idIn]);
+const cursorKey = z.tuple([dayIn, idIn]);
 const stands = sql`(${cheques.standing} > 0)`;
 
 function hasStatus(status: ChequeStatus, today: Day): SQL | undefined {
@@ -26,10 +25,8 @@ function hasStatus(status: ChequeStatus, today: Day): SQL | undefined {
       return and(stands, isNull(cheques.mark), gt(cheques.chequeDate, today));
     case 'to_deposit':
       return and(stands, isNull(cheques.mark), lte(cheques.chequeDate, today));
-    case 'bounced':
-      return eq(cheques.mark, status);
     case 'reversed':
-      return sql`not ${stands} and ${cheques.mark} is distinct from 'bounced'`;
+      return sql`not ${stands}`;
     default:
       return and(stands, eq(cheques.mark, status));
   }
@@ -49,8 +46,7 @@ export async function pageOfCheques(
   const after = readCursor(cursor, cursorKey);
   const ofLab = eq(cheques.labId, labId);
   const [direction, beyond] = isUncleared(status) ? [asc, sql`>`] : [desc, sql`<`];
-  // Sorting on `stands` puts the bounced cheques that are yet to be reversed on top.
-  const sortKey = [stands, cheques.chequeDate, cheques.id];
+  const sortKey = [cheques.chequeDate, cheques.id];
   const tallies = chequeStatuses.map(
     (each) => [each, tallyOf(cheques.amount, hasStatus(each, today))] as const,
   );
@@ -66,7 +62,7 @@ export async function pageOfCheques(
   const page = toPage(
     rows,
     limit,
-    (row) => [row.standing !== ZERO, row.chequeDate, row.id],
+    (row) => [row.chequeDate, row.id],
     (row) => toCheque(row, today),
   );
   return { ...page, totals: totals as ChequesPage['totals'] };

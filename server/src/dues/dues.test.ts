@@ -153,7 +153,10 @@ describe('the cheque register', () => {
       expect.objectContaining({ title: 'Cheque 004512 bounced', read: false }),
     );
     expect((await lab.frontdesk.post(path)).status).toBe(403);
-    expect(await lab.owner.ok.post(path)).toMatchObject({ status: 'bounced', standing: '0.00' });
+    expect(await lab.owner.ok.post(path)).toMatchObject({ status: 'reversed', standing: '0.00' });
+    expect(await chequesIn(lab, 'bounced')).toEqual([]);
+    expect(await chequesIn(lab, 'reversed')).toMatchObject([{ history: [{ mark: 'bounced' }] }]);
+    expect((await lab.owner.ok.get(`/orders/${a.id}`)).payments[0].chequeStatus).toBe('bounced');
     expect((await lab.owner.post(path)).body.error.code).toBe('ALREADY_HANDLED');
 
     expect((await lab.frontdesk.ok.get('/dues')).items).toMatchObject([

@@ -30,7 +30,9 @@ export function toPayments(entries: PaymentEntry[], now: Date): Payment[] {
     cardLast4: payment.cardLast4,
     chequeNo: payment.chequeNo,
     chequeDate: payment.chequeDate,
-    chequeStatus: cheque && chequeStatusOf(cheque, dayOf(now)),
+    // A bounce stays beside its payment after the reversal, since it explains the reopened due.
+    chequeStatus:
+      cheque?.mark === 'bounced' ? 'bounced' : cheque && chequeStatusOf(cheque, dayOf(now)),
     receiptNo: payment.receiptNo,
     recordedBy: payment.recordedBy,
     recordedByName: payment.recordedByName,

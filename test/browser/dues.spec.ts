@@ -27,6 +27,25 @@ test('exact cash takes two taps from Dues, and its receipt can be shared', async
   await expect(shown(page, 'No dues')).toBeVisible();
 });
 
+test('no money moves on a double tap, or under a reference already typed', async ({
+  lab,
+  phoneOf,
+}) => {
+  await familyOrders(lab);
+  const page = await phoneOf(lab.owner, 'dues');
+  // At this height, Record opens exactly where the first row's Collect was.
+  const { x, y, height } = await button(page, /^Collect from Meera/).boundingBox();
+  await page.setViewportSize({ width: 390, height: Math.round(y + height + 12) });
+  await page.mouse.dblclick(x + 10, y + height / 2, { delay: 40 });
+
+  await choose(page, 'UPI');
+  await field(page, 'UPI reference').fill('700712345678');
+  await button(page, 'Add another order').click();
+  await button(page.getByRole('dialog'), /^Karthik/).click();
+  await expect(group(page, 'Summary')).toContainText('Collecting₹1,200.00Due after this₹800.00');
+  expect((await lab.owner.ok.get('/cash')).cash).toBe('0.00');
+});
+
 test('Acceptance 8: Payment limit', async ({ lab, phoneOf }) => {
   const order = await lab.order({ amount: '1200.00' });
   await pay(lab.owner, order, cash(500));

@@ -5,6 +5,7 @@ import { ActionBar } from '@/components/ui/ActionBar';
 import { Button } from '@/components/ui/Button';
 import { Loadable } from '@/components/ui/Loadable';
 import { Row } from '@/components/ui/Row';
+import { ShieldedButton } from '@/components/ui/ShieldedButton';
 import { useNav } from '@/hooks/useNav';
 import { useReceipt, useReceiptFile } from '@/hooks/usePayments';
 import { useSharePdf } from '@/hooks/useSharePdf';
@@ -29,7 +30,7 @@ export function ReceiptScreen({ id }: { id: string }): ReactNode {
               onPress={() => share(file.fileName, file.getLink)}
             />
           )}
-          <Button label="Done" onPress={nav.back} />
+          <ShieldedButton label="Done" onPress={nav.back} />
         </ActionBar>
       }
     >

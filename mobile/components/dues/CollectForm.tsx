@@ -10,6 +10,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Inline } from '@/components/ui/Inline';
 import { KeyValue } from '@/components/ui/KeyValue';
+import { ShieldedButton } from '@/components/ui/ShieldedButton';
 import { toast } from '@/components/ui/Toast';
 import { useBusy } from '@/hooks/useBusy';
 import { useCollect } from '@/hooks/useCollect';
@@ -90,7 +91,7 @@ export function CollectForm({ dues: live, onChangeOrders }: Props): ReactNode {
       footer={
         <ActionBar error={excess ?? (refusal?.of === entry ? refusal.message : null)}>
           <Button variant="secondary" label="Cancel" disabled={isSaving} onPress={nav.back} />
-          <Button
+          <ShieldedButton
             label={total === ZERO ? 'Record' : `Record ${formatRupees(total)}`}
             busy={isSaving}
             onPress={submit}

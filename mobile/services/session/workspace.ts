@@ -69,7 +69,9 @@ export async function openWorkspace(parts: Parts): Promise<Workspace> {
     },
     change(change) {
       if (changesMe(change)) void reloadMe();
-      refresher.soon([change]);
+      // Android stops timers while the app is in the background, and an alert must still ring.
+      if (change.topic === 'notifications') void refresher.now([change]);
+      else refresher.soon([change]);
     },
     ping: connection.stillInSync,
     lost: () => void poll(),

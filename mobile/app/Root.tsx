@@ -13,10 +13,9 @@ import {
   SafeAreaView,
 } from 'react-native-safe-area-context';
 import { CrashGuard } from '@/components/shell/CrashGuard';
-import { ConfirmOutlet } from '@/components/ui/confirm';
 import { Frame } from '@/components/ui/Frame';
 import { LoadingState } from '@/components/ui/LoadingState';
-import { ToastOutlet } from '@/components/ui/Toast';
+import { Notices } from '@/components/ui/Notices';
 import { colours } from '@/constants/theme';
 import { DeviceContext } from '@/contexts/DeviceContext';
 import { SessionProvider, useSession } from '@/contexts/SessionContext';
@@ -72,8 +71,7 @@ export function Root({ device, backend, push, children }: Props): ReactNode {
             <CrashGuard frame={Frame}>
               <CurrentUser />
             </CrashGuard>
-            <ToastOutlet />
-            <ConfirmOutlet />
+            <Notices />
           </SafeAreaView>
           {children}
         </SessionProvider>

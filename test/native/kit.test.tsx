@@ -1,5 +1,5 @@
 import { expect, jest, test } from '@jest/globals';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 import { Modal, Platform } from 'react-native';
 import { ActionMenu } from '@/components/ui/ActionMenu';
@@ -7,7 +7,9 @@ import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { EndlessList } from '@/components/ui/EndlessList';
 import { FormAmount } from '@/components/ui/FormFields';
+import { Notices } from '@/components/ui/Notices';
 import { Text } from '@/components/ui/Text';
+import { toast } from '@/components/ui/Toast';
 
 const button = (name) => screen.getByRole('button', { name });
 const press = (name) => act(async () => fireEvent.press(button(name)));
@@ -37,12 +39,28 @@ test('a dialog says why its action is disabled, and asks before dropping typed t
   expect(screen.getByText('Choose a reason')).toBeVisible();
 
   await press('Cancel');
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(Platform.OS === 'ios' ? 1 : 2);
   await press('Keep editing');
   expect(onClose).not.toHaveBeenCalled();
 
   await press('Cancel');
   await press('Discard');
   expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('a toast shows over an open dialog, and stays when the dialog closes', () => {
+  const app = (isOpen) => (
+    <>
+      <Notices />
+      {isOpen && <Dialog title="Reject booking" onClose={() => {}} />}
+    </>
+  );
+  render(app(true));
+  act(() => toast('Booking expired', 'error'));
+  expect(within(screen.UNSAFE_getByType(Modal)).getByText('Booking expired')).toBeVisible();
+
+  screen.rerender(app(false));
+  expect(screen.getByText('Booking expired')).toBeVisible();
 });
 
 test('a menu choice runs once, and on iOS only after the menu has closed', async () => {

@@ -2,7 +2,7 @@ import type { DuesTotals } from '@vialdesk/domain/contracts/dues';
 import { formatRupees } from '@vialdesk/domain/money/amount';
 import { ageBandLabels, ageBands, type AgeBand } from '@vialdesk/domain/payments/ageing';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { PixelRatio, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Inline } from '@/components/ui/Inline';
@@ -68,7 +68,11 @@ export function DuesSummary({ totals, band: chosen, onChangeBand }: Props): Reac
 const styles = StyleSheet.create({
   bands: { flexDirection: 'row', gap: 6 },
   wrapping: { flexWrap: 'wrap' },
-  pair: { flexGrow: 1 },
+  // A phone measures a row of growing tiles as a whole line, so there the pairs need a width.
+  pair: {
+    flexGrow: 1,
+    flexBasis: Platform.OS === 'web' ? 'auto' : 145 * PixelRatio.getFontScale(),
+  },
   band: {
     flexGrow: 1,
     alignItems: 'center',

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { memo, type ReactNode } from 'react';
+import { Platform, StyleSheet } from 'react-native';
 import type { PreviousValue } from '@vialdesk/domain/contracts/order-parts';
 import { hintFor, previousText } from '@vialdesk/domain/results/hints';
 import { needsNote } from '@vialdesk/domain/results/rows';
@@ -13,7 +13,9 @@ import { Stack } from '@/components/ui/Stack';
 import { Strip } from '@/components/ui/Strip';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
+import { wrapsBelow } from '@/components/ui/wrapsBelow';
 import { fonts, space } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { FlagBadge } from './FlagBadge';
 import { PanicCall } from './PanicCall';
 import { limitsText, RangeBar } from './RangeBar';
@@ -26,7 +28,13 @@ interface Props extends RowSetting {
   isFirstBlank: boolean;
 }
 
-export function EntryRow({ orderId, previous, isFirstBlank, ...setting }: Props): ReactNode {
+// React Compiler does not memoise within a list, and each saved value would redraw the whole sheet.
+export const EntryRow = memo(function EntryRow({
+  orderId,
+  previous,
+  isFirstBlank,
+  ...setting
+}: Props): ReactNode {
   const { param, result, sheet, cursor, place, isLocked } = setting;
   const { text, note, read, problem, isPanic, valueRef, noteRef, commit, advance } =
     useRowEntry(setting);
@@ -43,6 +51,8 @@ export function EntryRow({ orderId, previous, isFirstBlank, ...setting }: Props)
     autoFocus: isFirstBlank,
     onChangeText: (typed: string) => sheet.type(param.key, { value: typed }),
   };
+
+  useAnnouncement(problem ?? (isPanic && `${param.name} is a panic value`));
 
   function choose(option: string): void {
     if (option === text) return;
@@ -65,6 +75,8 @@ export function EntryRow({ orderId, previous, isFirstBlank, ...setting }: Props)
             {...field}
             ref={valueRef}
             inputMode="decimal"
+            // An iPhone would add a bar with a second Next key under the strip's.
+            returnKeyType={Platform.OS === 'ios' ? undefined : 'next'}
             maxLength={30}
             style={styles.number}
             inputStyle={styles.digits}
@@ -136,16 +148,17 @@ export function EntryRow({ orderId, previous, isFirstBlank, ...setting }: Props)
       )}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   lead: { flex: 1 },
-  names: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  names: wrapsBelow(120),
   number: { width: 100 },
   digits: {
     fontFamily: fonts.bold,
     fontSize: 18,
-    textAlign: 'center',
-    paddingHorizontal: space.xs,
+    // On Android a drag that starts on centred text does not scroll the sheet.
+    textAlign: Platform.OS === 'android' ? 'left' : 'center',
+    paddingHorizontal: 6,
   },
 });

@@ -9,6 +9,7 @@ import { FormText } from '@/components/ui/FormFields';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { fonts, space } from '@/constants/theme';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import type { SignIn } from '@/hooks/useSignIn';
 import { ResendButton } from './ResendButton';
 import { SignInFailure } from './SignInFailure';
@@ -25,6 +26,7 @@ export function CodeStep({
     defaultValues: { identifier, code: '' },
   });
   const submit = form.handleSubmit(({ code }) => signIn.withCode(identifier, code));
+  useAndroidBack(signIn.startOver);
 
   function resend(): Promise<boolean> {
     form.reset();

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colours, radius, space, tones, TOUCH, type Tone } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { Button, type Action } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { wrapsBelow } from './wrapsBelow';
 
 const icons: Record<Tone, IconName> = {
   neutral: 'information-circle-outline',
@@ -30,6 +32,8 @@ interface Props {
 
 export function Banner({ tone, title, message, icon, onPress, action, flush }: Props): ReactNode {
   const { ground, ink } = tones[tone];
+  const isAlert = !onPress && (tone === 'panic' || tone === 'error');
+  useAnnouncement(isAlert && title);
   const look = [styles.banner, flush && styles.flush, { backgroundColor: colours[ground] }];
   const content = (
     <>
@@ -52,7 +56,7 @@ export function Banner({ tone, title, message, icon, onPress, action, flush }: P
 
   if (!onPress) {
     return (
-      <View role={tone === 'panic' || tone === 'error' ? 'alert' : 'status'} style={look}>
+      <View role={isAlert ? 'alert' : 'status'} style={look}>
         {content}
       </View>
     );
@@ -77,5 +81,5 @@ const styles = StyleSheet.create({
   flush: { paddingHorizontal: space.lg, paddingVertical: space.sm, borderRadius: 0 },
   target: { minHeight: TOUCH },
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 170 },
+  words: wrapsBelow(170),
 });

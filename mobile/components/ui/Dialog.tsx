@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { ActionBar } from './ActionBar';
 import { Button, type Action } from './Button';
-import { confirmDiscard, ConfirmOutlet } from './confirm';
+import { confirmDiscard } from './confirm';
 import { DialogBody, type DialogContent } from './DialogBody';
+import { Notices } from './Notices';
 import { Overlay } from './Overlay';
 
 interface Props extends DialogContent {
@@ -28,7 +29,7 @@ export function Dialog({
   }
 
   return (
-    <Overlay label={content.title} onClose={close}>
+    <Overlay label={content.title} onClose={close} above={<Notices />}>
       <DialogBody {...content} />
       <ActionBar reason={action?.disabledReason} error={error}>
         <Button
@@ -46,7 +47,6 @@ export function Dialog({
           />
         )}
       </ActionBar>
-      <ConfirmOutlet />
     </Overlay>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { space, type Tone } from '@/constants/theme';
+import { FormScroll } from './FormScroll';
 import type { IconName } from './Icon';
 import { IconDisc } from './IconDisc';
 import { Text } from './Text';
@@ -15,11 +16,7 @@ export interface DialogContent {
 
 export function DialogBody({ title, message, icon, tone, children }: DialogContent): ReactNode {
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      alwaysBounceVertical={false}
-      contentContainerStyle={styles.body}
-    >
+    <FormScroll alwaysBounceVertical={false} contentContainerStyle={styles.body}>
       <View style={styles.head}>
         {icon && <IconDisc name={icon} tone={tone} size={56} />}
         <Text role="heading" aria-level={2} variant="figure" align="center">
@@ -32,7 +29,7 @@ export function DialogBody({ title, message, icon, tone, children }: DialogConte
         ) : null}
       </View>
       {children}
-    </ScrollView>
+    </FormScroll>
   );
 }
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colours, fonts, radius, space } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { Text } from './Text';
 
 export interface FieldProps {
@@ -21,12 +22,13 @@ export function Field({
   style,
   children,
 }: FieldProps & { children: ReactNode }): ReactNode {
+  useAnnouncement(error);
   return (
     <View style={[fieldStyles.field, style]}>
       {!hideLabel && <Text variant="label">{label}</Text>}
       {children}
       {error ? (
-        <Text role="alert" aria-live="polite" variant="caption" colour="panic">
+        <Text role="alert" variant="caption" colour="panic">
           {error}
         </Text>
       ) : null}

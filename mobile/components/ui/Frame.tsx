@@ -1,8 +1,9 @@
-import type { ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colours, space } from '@/constants/theme';
 import { column } from './column';
+import { FormScroll } from './FormScroll';
 import { usePullToRefresh } from './usePullToRefresh';
 
 export interface FrameProps {
@@ -12,7 +13,6 @@ export interface FrameProps {
   backdrop?: ReactNode;
   /** False lets the children fill the frame and scroll by themselves. */
   scroll?: boolean;
-  scrollRef?: Ref<ScrollView>;
   centred?: boolean;
   /** A tab bar below already keeps clear of the home bar. */
   aboveTabs?: boolean;
@@ -21,16 +21,7 @@ export interface FrameProps {
 }
 
 export function Frame(props: FrameProps): ReactNode {
-  const {
-    header,
-    footer,
-    backdrop,
-    scroll = true,
-    scrollRef,
-    centred,
-    aboveTabs,
-    children,
-  } = props;
+  const { header, footer, backdrop, scroll = true, centred, aboveTabs, children } = props;
   const insets = useSafeAreaInsets();
   const refreshControl = usePullToRefresh(props.onRefresh);
   const homeBar = aboveTabs ? 0 : insets.bottom;
@@ -42,15 +33,13 @@ export function Frame(props: FrameProps): ReactNode {
       {header ?? <View style={{ height: insets.top }} />}
       <View style={styles.body}>
         {scroll ? (
-          <ScrollView
-            ref={scrollRef}
+          <FormScroll
             tabIndex={centred ? undefined : 0}
-            keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
             contentContainerStyle={[column, styles.content, centred && styles.centred]}
           >
             {children}
-          </ScrollView>
+          </FormScroll>
         ) : (
           children
         )}

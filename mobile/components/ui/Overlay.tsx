@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { createContext, use, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colours, radius, shadows, space, widths } from '@/constants/theme';
 import { useIsWide } from '@/hooks/useIsWide';
@@ -12,8 +12,12 @@ interface Props {
   /** A tap outside, Escape or Android's Back. */
   onClose(): void;
   onDismiss?(): void;
+  /** Drawn over the panel, on the whole screen. */
+  above?: ReactNode;
   children: ReactNode;
 }
+
+const InModal = createContext(false);
 
 /** A raised panel over the dimmed screen. */
 export function Overlay({
@@ -22,12 +26,39 @@ export function Overlay({
   low,
   onClose,
   onDismiss,
+  above,
   children,
 }: Props): ReactNode {
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
+  const isInModal = use(InModal);
   const margins = { marginTop: insets.top + space.md, marginBottom: insets.bottom + space.md };
 
+  const sheet = (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={[styles.scrim, low && !isWide && styles.low]}
+    >
+      <View
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={onClose}
+        style={StyleSheet.absoluteFill}
+      />
+      <View onAccessibilityEscape={onClose} style={[styles.panel, margins]}>
+        {children}
+      </View>
+    </KeyboardAvoidingView>
+  );
+
+  // iOS leaves a modal stuck on the screen when it closes together with one that it presents.
+  if (isInModal && Platform.OS === 'ios') {
+    return (
+      <View aria-modal style={StyleSheet.absoluteFill}>
+        {sheet}
+      </View>
+    );
+  }
   return (
     <Modal
       transparent
@@ -39,20 +70,8 @@ export function Overlay({
       onRequestClose={onClose}
       onDismiss={onDismiss}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-insets.bottom}
-        style={[styles.scrim, low && !isWide && styles.low]}
-      >
-        <View
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
-          style={StyleSheet.absoluteFill}
-        />
-        <View onAccessibilityEscape={onClose} style={[styles.panel, margins]}>
-          {children}
-        </View>
-      </KeyboardAvoidingView>
+      {sheet}
+      <InModal value>{above}</InModal>
     </Modal>
   );
 }

@@ -5,6 +5,7 @@ import { Icon, type IconName } from './Icon';
 import { IconDisc } from './IconDisc';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { wrapsBelow } from './wrapsBelow';
 
 interface Props {
   title: string;
@@ -110,7 +111,7 @@ const styles = StyleSheet.create({
     columnGap: space.sm,
     rowGap: space.xs,
   },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 116 },
+  words: wrapsBelow(116),
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, marginTop: space.xs },
   end: { alignItems: 'flex-end', gap: space.xs, maxWidth: '100%' },
   action: { maxWidth: '48%', paddingRight: space.md, paddingVertical: space.sm },

@@ -1,4 +1,5 @@
-import { useEffect, useId, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 import { createStore, useStore } from 'zustand';
 import { ActionBar } from './ActionBar';
 import { Button } from './Button';
@@ -11,12 +12,9 @@ interface Question extends Omit<DialogContent, 'children'> {
   danger?: boolean;
 }
 
-interface Asking {
-  open: (Question & { settle(yes: boolean): void }) | null;
-  outlets: string[];
-}
-
-const asking = createStore<Asking>(() => ({ open: null, outlets: [] }));
+const asking = createStore<{ open: (Question & { settle(yes: boolean): void }) | null }>(() => ({
+  open: null,
+}));
 
 function answer(yes: boolean): void {
   asking.getState().open?.settle(yes);
@@ -25,6 +23,8 @@ function answer(yes: boolean): void {
 
 export function confirm(question: Question): Promise<boolean> {
   withdrawQuestion();
+  // A keyboard that is already up would cover the answers.
+  if (Keyboard.isVisible()) Keyboard.dismiss();
   return new Promise((settle) => asking.setState({ open: { ...question, settle } }));
 }
 
@@ -43,20 +43,8 @@ export function confirmDiscard(): Promise<boolean> {
   });
 }
 
-/**
- * Where questions are drawn. iOS shows a second modal only from inside the first, so each dialog
- * has an outlet of its own, and the newest outlet draws.
- */
 export function ConfirmOutlet(): ReactNode {
-  const id = useId();
-  const question = useStore(asking, ({ open, outlets }) => (outlets.at(-1) === id ? open : null));
-
-  useEffect(() => {
-    asking.setState(({ outlets }) => ({ outlets: [...outlets, id] }));
-    return () =>
-      asking.setState(({ outlets }) => ({ outlets: outlets.filter((other) => other !== id) }));
-  }, [id]);
-
+  const question = useStore(asking).open;
   if (!question) return null;
   const { title, message, icon = 'help-outline', danger, tone } = question;
   return (

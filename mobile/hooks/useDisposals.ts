@@ -45,7 +45,9 @@ export function useAttachPhoto(id: string): {
     setProblem(null);
     const picked = await device.pickPhoto();
     if (picked.status === 'cancelled') return;
-    if (picked.status === 'denied') return setProblem({ message: picked.message, isDenied: true });
+    if (picked.status !== 'picked') {
+      return setProblem({ message: picked.message, isDenied: picked.status === 'denied' });
+    }
     if (picked.file.size > MAX_PHOTO_BYTES) return setProblem({ message: PHOTO_TOO_LARGE });
     const sent = await upload.send({ params: { id } }, picked.file);
     if (!sent.ok) setProblem({ message: sent.error.message });

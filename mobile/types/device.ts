@@ -19,6 +19,7 @@ export interface PickedFile {
 export type Picked =
   | { status: 'picked'; file: PickedFile }
   | { status: 'cancelled' }
+  | { status: 'failed'; message: string }
   /** The message explains how to allow access. */
   | { status: 'denied'; message: string };
 

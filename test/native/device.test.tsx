@@ -87,6 +87,14 @@ test('cancelling a picker differs from being denied, which says how to allow acc
   });
 });
 
+test('a file that cannot be read is not blamed on a permission', async () => {
+  getDocumentAsync.mockRejectedValueOnce(new Error('Failed to read the selected document.'));
+  expect(await device.pickPdf()).toEqual({
+    status: 'failed',
+    message: expect.stringContaining('could not be read'),
+  });
+});
+
 test('an urgent notification goes to a channel that exists on Android', async () => {
   await device.notifications.show(message);
 

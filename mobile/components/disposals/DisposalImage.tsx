@@ -5,8 +5,10 @@ import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { colours, space } from '@/constants/theme';
+import { useDevice } from '@/contexts/DeviceContext';
 import { useIsOnline } from '@/hooks/useConnection';
 import { useMediaLink } from '@/hooks/useMediaLink';
+import { pathOf } from '@/utils/links';
 
 interface Props {
   photoKey: string;
@@ -17,9 +19,10 @@ interface Props {
 
 export function DisposalImage({ photoKey, label, whole }: Props): ReactNode {
   const link = useMediaLink(photoKey);
+  const { apiUrl } = useDevice();
   const isOnline = useIsOnline();
   const [failedUrls, setFailedUrls] = useState<string[]>([]);
-  const url = link.data?.url;
+  const url = link.data && apiUrl + pathOf(link.data);
 
   if (url && !failedUrls.includes(url)) {
     return (

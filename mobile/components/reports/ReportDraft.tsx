@@ -52,7 +52,7 @@ export function ReportDraft({ order, isBehind, after, onClose }: Props): ReactNo
     pickError,
     onPick: async () => {
       const picked = await device.pickPdf();
-      setPickError(picked.status === 'denied' ? picked.message : null);
+      setPickError('message' in picked ? picked.message : null);
       if (picked.status === 'picked') setFile(picked.file);
     },
     onSent: () => {

@@ -39,7 +39,8 @@ export async function share(shared: SharedFile): Promise<void> {
   removeLater(file);
   if ('text' in shared) {
     file.create();
-    file.write(shared.text);
+    // As bytes, so that no native string stands between a CSV and its byte-order mark.
+    file.write(new TextEncoder().encode(shared.text));
   } else {
     await File.downloadFileAsync(shared.url, file).catch(downloadFailed);
   }
@@ -57,32 +58,42 @@ function picked(uri: string, name: string, type: string): Picked {
   return { status: 'picked', file: { name, size: copy.size, part } };
 }
 
-/** The system's pickers ask for no permission beforehand. They fail when access is withheld. */
-function denied(what: 'files' | 'photos'): Picked {
+/** The system's pickers ask for no permission beforehand, so a denial is one of their failures. */
+function notPicked(what: 'file' | 'photo', { message }: Error): Picked {
+  if (/permission|denied|denial/i.test(message)) {
+    return {
+      status: 'denied',
+      message: `Vialdesk could not open your ${what}s. In the phone's Settings, choose Vialdesk and allow access to ${what}s, then try again.`,
+    };
+  }
   return {
-    status: 'denied',
-    message: `Vialdesk could not open your ${what}. In the phone's Settings, choose Vialdesk and allow access to ${what}, then try again.`,
+    status: 'failed',
+    message: `That ${what} could not be read. If it is kept online, save it to this phone and try again.`,
   };
 }
 
-export async function pickPdf(): Promise<Picked> {
+export function pickPdf(): Promise<Picked> {
   // Files from messaging apps and analysers often have no type. The server checks the content.
   const type = ['application/pdf', 'application/octet-stream'];
-  const result = await getDocumentAsync({ type, copyToCacheDirectory: true }).catch(() => null);
-  if (!result) return denied('files');
-  const asset = result.assets?.[0];
-  return asset ? picked(asset.uri, asset.name, 'application/pdf') : { status: 'cancelled' };
+  return getDocumentAsync({ type, copyToCacheDirectory: true })
+    .then(({ assets }): Picked => {
+      const [pdf] = assets ?? [];
+      return pdf ? picked(pdf.uri, pdf.name, 'application/pdf') : { status: 'cancelled' };
+    })
+    .catch((error: Error) => notPicked('file', error));
 }
 
-export async function pickPhoto(): Promise<Picked> {
-  const result = await launchImageLibraryAsync({
+export function pickPhoto(): Promise<Picked> {
+  return launchImageLibraryAsync({
     mediaTypes: ['images'],
+    // The server reads no HEIC. The first has Android hand over a JPEG, and the second an iPhone.
     quality: 0.8,
-    // Has an iPhone hand over a JPEG instead of HEIC.
     preferredAssetRepresentationMode: Representation.Compatible,
-  }).catch(() => null);
-  if (!result) return denied('photos');
-  const asset = result.assets?.[0];
-  if (!asset) return { status: 'cancelled' };
-  return picked(asset.uri, asset.fileName ?? 'photo.jpg', asset.mimeType ?? 'image/jpeg');
+  })
+    .then(({ assets }): Picked => {
+      const [photo] = assets ?? [];
+      if (!photo) return { status: 'cancelled' };
+      return picked(photo.uri, photo.fileName ?? 'photo.jpg', photo.mimeType ?? 'image/jpeg');
+    })
+    .catch((error: Error) => notPicked('photo', error));
 }

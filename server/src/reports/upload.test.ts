@@ -170,3 +170,13 @@ test("links are for the lab's own staff, and fail when altered or expired", asyn
   world.clock.advanceMinutes(2);
   expect((await world.anyone.get(url)).body.error.message).toContain('expired');
 });
+
+test.for([
+  [encodeURIComponent('मीरा CBC (2).pdf'), 'मीरा CBC (2).pdf'],
+  ['HbA1c 6%AC final.pdf', 'HbA1c 6%AC final.pdf'],
+])('a file sent as %s is named %s', async ([sent, fileName], { lab }) => {
+  const { id } = await lab.order({}, 'qc');
+  const form = multipart(await pdfSaying('Meera Iyer'), sent);
+  const { reports } = await lab.technician.ok.post(`/orders/${id}/report`, form);
+  expect(reports).toMatchObject([{ fileName }]);
+});

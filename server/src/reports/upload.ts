@@ -1,3 +1,4 @@
+import { unescape } from 'node:querystring';
 import type { Order } from '@vialdesk/domain/contracts/orders';
 import type { uploadReport } from '@vialdesk/domain/contracts/reports';
 import { whyNoReport } from '@vialdesk/domain/pipeline/closing';
@@ -22,7 +23,9 @@ const faults: Record<PdfFault, string> = {
   locked: 'This PDF is password-locked. Save a copy without the password, and upload that.',
 };
 
-function tidyName(name: string): string {
+function tidyName(sent: string): string {
+  // React Native percent-encodes a file's name. A browser's may hold a plain per cent sign.
+  const name = /^([\w.!~*'()-]|%[\dA-F]{2})*$/.test(sent) ? unescape(sent) : sent;
   return (
     [...name.replace(/\p{Cc}|\p{Cs}|\p{Bidi_C}/gu, '').trim()].slice(0, 150).join('') ||
     'Report.pdf'

@@ -14,3 +14,6 @@ export interface Place {
 export const PlaceContext = createContext<Place>({ title: 'Vialdesk', isTab: false });
 
 export const NavContext = createContext<Nav | null>(null);
+
+/** True for a screen that lies under another, or behind the current tab. */
+export const CoveredContext = createContext(false);

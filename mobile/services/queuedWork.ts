@@ -70,14 +70,22 @@ function advanced(row: OrderSummary, work: Work[], read: ReadOrder): OrderSummar
   return agrees ? { ...whole, paid: row.paid, cancelledAt: row.cancelledAt } : moved;
 }
 
+/** A row that nothing has changed stays the same object, so that it is not drawn again. */
+const untouched = new WeakMap<OrderSummary, ListedOrder>();
+
 export function listed(row: OrderSummary, queued: readonly Item[], read: ReadOrder): ListedOrder {
   const own = queued.filter((item) => recordsOf(item).includes(row.id));
+  const known = own.length === 0 && untouched.get(row);
+  if (known) return known;
+
   const work = own.filter(isWork);
-  return {
+  const order = {
     ...(work.length > 0 ? advanced(row, work, read) : row),
     isPending: own.some(isPending),
     due: balanceLessQueued(row, own),
   };
+  if (own.length === 0) untouched.set(row, order);
+  return order;
 }
 
 const stageLeftBy: Partial<Record<Step, Stage>> = {

@@ -2,6 +2,7 @@ import { createBottomTabNavigator, type BottomTabScreenProps } from '@react-navi
 import {
   DefaultTheme,
   NavigationContainer,
+  useIsFocused,
   useNavigationState,
   type ParamListBase,
 } from '@react-navigation/native';
@@ -15,6 +16,7 @@ import { NotFoundScreen } from '@/app/(details)/NotFoundScreen';
 import { routes, screenNames } from '@/app/routes/table';
 import { colours } from '@/constants/theme';
 import { useDevice } from '@/contexts/DeviceContext';
+import { CoveredContext } from '@/contexts/PlaceContext';
 import { useMe } from '@/contexts/SessionContext';
 import { useIsWide } from '@/hooks/useIsWide';
 import type { ScreenName } from '@/types/navigation';
@@ -34,7 +36,13 @@ const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: c
 /** On a wide screen a list is drawn in its own pane, which leaves its slot empty. */
 function Slot(props: ComponentProps<typeof ScreenHost>): ReactNode {
   const { role } = useMe().staff;
-  return useIsWide() && isListFor(role, props.name) ? <NothingOpen /> : <ScreenHost {...props} />;
+  const isFocused = useIsFocused();
+  if (useIsWide() && isListFor(role, props.name)) return <NothingOpen />;
+  return (
+    <CoveredContext value={!isFocused}>
+      <ScreenHost {...props} />
+    </CoveredContext>
+  );
 }
 
 function TabSlot({ route, navigation }: BottomTabScreenProps<ParamListBase>): ReactNode {

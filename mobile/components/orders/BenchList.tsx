@@ -25,6 +25,7 @@ export function BenchList({ title, firstRows = [], alerts, above, below }: Props
   const rows = bench.data ? bench.items : firstRows;
   const batch = useBatch(rows);
   const search = useOrderSearch(batch);
+  const openBatch = batch.isOn ? batch : undefined;
   const isBusy = search.isActive || batch.isOn;
 
   return (
@@ -33,7 +34,7 @@ export function BenchList({ title, firstRows = [], alerts, above, below }: Props
         source={search.isActive ? search.found : bench}
         items={search.isActive ? search.found.items : rows}
         keyOf={(order) => order.id}
-        renderItem={(order) => <OrderRow order={order} action="step" batch={batch} />}
+        renderItem={(order) => <OrderRow order={order} action="step" batch={openBatch} />}
         header={
           <>
             {alerts}

@@ -1,7 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Activity, use, type ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { space } from '@/constants/theme';
+import { CoveredContext } from '@/contexts/PlaceContext';
 import { column } from './column';
 import { ErrorState } from './ErrorState';
 import { Loadable, type Source } from './Loadable';
@@ -35,34 +36,38 @@ export function EndlessList<Item>(props: Props<Item>): ReactNode {
   const items = props.items ? props.items : (props.source.items ?? []);
   const refreshControl = usePullToRefresh(() => source.refetch());
   const stalled = source.hasMore && !source.isLoadingMore && source.error;
+  // A browser gives a covered screen's rows no height, so the list would draw every one of them.
+  const isPaused = use(CoveredContext) && Platform.OS === 'web';
 
   return (
-    <FlashList
-      data={items}
-      keyExtractor={keyOf}
-      getItemType={typeOf}
-      renderItem={({ item, index }) => (
-        <View style={[column, styles.row]}>{renderItem(item, index)}</View>
-      )}
-      ListHeaderComponent={
-        <View style={[column, styles.header, Boolean(header) && styles.row]}>{header}</View>
-      }
-      ListFooterComponent={
-        <View style={[column, styles.footer]}>
-          {items.length === 0 && <Loadable source={source}>{() => empty}</Loadable>}
-          {source.isLoadingMore && <LoadingState />}
-          {stalled && <ErrorState error={stalled} onRetry={() => source.loadMore?.()} />}
-          {footer}
-        </View>
-      }
-      onEndReached={() => source.hasMore && !source.isLoadingMore && source.loadMore?.()}
-      onEndReachedThreshold={1}
-      // An urgent row that arrives at the top must come into view, not hide above it.
-      maintainVisibleContentPosition={{ disabled: true }}
-      refreshControl={refreshControl}
-      keyboardShouldPersistTaps="handled"
-      tabIndex={0}
-    />
+    <Activity mode={isPaused ? 'hidden' : 'visible'}>
+      <FlashList
+        data={items}
+        keyExtractor={keyOf}
+        getItemType={typeOf}
+        renderItem={({ item, index }) => (
+          <View style={[column, styles.row]}>{renderItem(item, index)}</View>
+        )}
+        ListHeaderComponent={
+          <View style={[column, styles.header, Boolean(header) && styles.row]}>{header}</View>
+        }
+        ListFooterComponent={
+          <View style={[column, styles.footer]}>
+            {items.length === 0 && <Loadable source={source}>{() => empty}</Loadable>}
+            {source.isLoadingMore && <LoadingState />}
+            {stalled && <ErrorState error={stalled} onRetry={() => source.loadMore?.()} />}
+            {footer}
+          </View>
+        }
+        onEndReached={() => source.hasMore && !source.isLoadingMore && source.loadMore?.()}
+        onEndReachedThreshold={1}
+        // An urgent row that arrives at the top must come into view, not hide above it.
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshControl={refreshControl}
+        keyboardShouldPersistTaps="handled"
+        tabIndex={0}
+      />
+    </Activity>
   );
 }
 

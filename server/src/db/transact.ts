@@ -16,27 +16,39 @@ export interface Tx {
   changed(labId: string, topic: Topic, id?: string): void;
 }
 
+/** Sends the placeholder `changes` to every server. */
+export const announcement = sql`(
+  select count(pg_notify(${CHANGE_CHANNEL}, change))
+  from unnest(${sql.placeholder('changes')}::text[]) as change)`;
+
 const announce = statement((db) =>
   db
-    .select({ sent: sql`pg_notify(${CHANGE_CHANNEL}, change)` })
-    .from(sql`unnest(${sql.placeholder('changes')}::text[]) as change`)
+    .select({ announcement })
+    .from(sql`(select) once`)
     .prepare('announce_changes'),
 );
 
+/** `work` can save a round trip by taking the changes and putting `announcement` in its last statement. */
 export function transact<T>(
   deps: { db: Database; clock: () => Date },
-  work: (tx: Tx) => Promise<T>,
+  work: (tx: Tx, takeChanges: () => string[]) => Promise<T>,
 ): Promise<T> {
   return withConnection(deps.db, (db) =>
     db.transaction(async () => {
       const changes = new Set<string>();
-      const result = await work({
+      function takeChanges(): string[] {
+        const taken = [...changes];
+        changes.clear();
+        return taken;
+      }
+      const tx: Tx = {
         db,
         now: deps.clock(),
         changed: (labId, topic, id) =>
           changes.add(JSON.stringify({ labId, topic, id } satisfies LabChange)),
-      });
-      if (changes.size > 0) await announce(db).execute({ changes: [...changes] });
+      };
+      const result = await work(tx, takeChanges);
+      if (changes.size > 0) await announce(db).execute({ changes: takeChanges() });
       return result;
     }),
   );

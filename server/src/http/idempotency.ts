@@ -3,7 +3,7 @@ import { subDays } from 'date-fns/subDays';
 import { and, eq, lt, sql } from 'drizzle-orm';
 import { statement, type Db } from '../db/database';
 import { idempotencyKeys as keys } from '../db/tables/idempotency';
-import { transact, type Tx } from '../db/transact';
+import { announcement, transact, type Tx } from '../db/transact';
 import type { Deps } from '../deps';
 
 export type Claim = { labId: string; key: string; fingerprint: string };
@@ -36,6 +36,7 @@ const saveOutcome = statement((db) =>
     .update(keys)
     .set({ status: sql`${placeholder('status')}`, answer: sql`${placeholder('answer')}` })
     .where(thisKey)
+    .returning({ announcement })
     .prepare('save_outcome'),
 );
 
@@ -61,11 +62,11 @@ function claimAndRun(
   claim: Claim,
   command: (tx: Tx) => Promise<unknown>,
 ): Promise<Outcome> {
-  return transact(deps, async (tx) => {
+  return transact(deps, async (tx, takeChanges) => {
     const { rowCount } = await insertKey(tx.db).execute({ ...claim, now: tx.now });
     if (rowCount === 0) return firstOutcome(tx.db, claim);
     const outcome = outcomeOf(await command(tx));
-    await saveOutcome(tx.db).execute({ ...claim, ...outcome });
+    await saveOutcome(tx.db).execute({ ...claim, ...outcome, changes: takeChanges() });
     return outcome;
   });
 }

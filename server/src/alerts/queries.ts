@@ -9,11 +9,13 @@ import { alerts } from '../db/tables/alerts';
 import { orders } from '../db/tables/orders';
 import { readCursor, toPage } from '../http/paging';
 import { alertColumns } from '../orders/columns';
-import { toWire } from '../orders/wire';
+import { wireObject } from '../orders/wire';
 
 const { placeholder } = sql;
 const { patientName, patientAge, patientSex, tatDueAt } = orders;
-const fields = { ...alertColumns, patientName, patientAge, patientSex, tatDueAt };
+const fields = {
+  alert: wireObject({ ...alertColumns, patientName, patientAge, patientSex, tatDueAt }),
+};
 
 // `panic` sorts before `tat_breach`.
 const sortKey = sql`${alerts.kind}, ${alerts.createdAt}, ${alerts.id}`;
@@ -52,7 +54,12 @@ export async function pageOfAlerts(
     id,
     rows: query.limit + 1,
   });
-  return toPage(rows, query.limit, (alert) => [alert.kind, alert.createdAt, alert.id], toWire);
+  return toPage(
+    rows,
+    query.limit,
+    ({ alert }) => [alert.kind, alert.createdAt, alert.id],
+    ({ alert }) => alert,
+  );
 }
 
 export async function readAlert(db: Db, labId: string, id: string): Promise<Alert> {
@@ -62,5 +69,5 @@ export async function readAlert(db: Db, labId: string, id: string): Promise<Aler
     .innerJoin(orders, eq(orders.id, alerts.orderId))
     .where(and(eq(alerts.labId, labId), eq(alerts.id, id)));
   if (!row) throw notFound('Alert');
-  return toWire(row);
+  return row.alert;
 }

@@ -12,7 +12,7 @@ import { z } from 'zod';
 import { statement, type Db } from '../db/database';
 import { orders } from '../db/tables/orders';
 import { readCursor, toPage } from '../http/paging';
-import { matching } from '../orders/search';
+import { matchesTerm, termOf } from '../orders/search';
 
 const cursorKey = z.tuple([instantIn, idIn]);
 const hasDue = sql`${orders.paid} < ${orders.amount} and ${orders.cancelledAt} is null`;
@@ -98,7 +98,7 @@ export async function pageOfDues(
     hasDue,
     acceptedWithin(spanOf(query)),
     band && acceptedWithin(spanOf(daysOfBand(band, today))),
-    q ? matching(q) : undefined,
+    matchesTerm.if(q),
   );
 
   const [rows, totals] = await Promise.all([
@@ -107,7 +107,8 @@ export async function pageOfDues(
       .from(orders)
       .where(and(wanted, after && sql`${sortKey} ${beyond} ${after}`))
       .orderBy(...sortKey.map((column) => direction(column)))
-      .limit(limit + 1),
+      .limit(limit + 1)
+      .execute(q ? termOf(q) : {}),
     after || q || band || query.format === 'csv' ? null : totalsOf(db, labId, query, today),
   ]);
   const page = toPage(

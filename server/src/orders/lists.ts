@@ -11,14 +11,21 @@ import { isOpen, orders } from '../db/tables/orders';
 import { readCursor, toPage } from '../http/paging';
 import { summaryColumns } from './columns';
 import { detailFields, toOrder } from './detail';
-import { matching } from './search';
+import { matchesTerm, termOf } from './search';
 import { acceptedThatDay, onlySlottedThatDay, openInLab, urgency, viewConditions } from './views';
-import { toWire } from './wire';
+import { wireObject } from './wire';
+
+/** PostgreSQL plans a statement without a name afresh for each set of values. */
+const UNNAMED = '';
 
 const { placeholder } = sql;
 const rowsWanted = placeholder('rows');
 const atStage = sql`(${placeholder('stage')}::text is null or ${orders.stage} = ${placeholder('stage')})`;
 
+// PostgreSQL writes a row's JSON in a fraction of the time that mapping its columns takes here.
+const summary = wireObject(summaryColumns);
+
+const newestFirst = [desc(orders.acceptedAt), desc(orders.id)];
 const recencyKey = z.tuple([instantIn, idIn]);
 const older = sql`(${orders.acceptedAt}, ${orders.id}) < (${placeholder('time')}, ${placeholder('id')})`;
 
@@ -28,10 +35,10 @@ const lessUrgent = sql`(${urgency}) > (${placeholder('rank')}, ${placeholder('ti
 const selectDay = statement((db) => {
   const [accepted, slotted] = [acceptedThatDay, onlySlottedThatDay].map((half) =>
     db
-      .select(summaryColumns)
+      .select({ summary, acceptedAt: sql`${orders.acceptedAt}`, id: orders.id })
       .from(orders)
       .where(and(half, atStage, older))
-      .orderBy(desc(orders.acceptedAt), desc(orders.id))
+      .orderBy(...newestFirst)
       .limit(rowsWanted),
   );
   return unionAll(accepted!, slotted!)
@@ -40,13 +47,31 @@ const selectDay = statement((db) => {
     .prepare('orders_of_day');
 });
 
+const selectFound = statement((db) => {
+  // Implied by the stage, and said so that a search for a common name reads only open orders.
+  const openUnlessDone = sql`(coalesce(${placeholder('stage')}, 'done') = 'done' or ${isOpen})`;
+  // IDs first, because an index alone can give those, and most rows looked at do not match.
+  const ids = db
+    .select({ id: orders.id })
+    .from(orders)
+    .where(and(eq(orders.labId, placeholder('labId')), matchesTerm, atStage, openUnlessDone, older))
+    .orderBy(...newestFirst)
+    .limit(rowsWanted);
+  return db
+    .select({ summary })
+    .from(orders)
+    .where(sql`${orders.id} = any(array${ids})`)
+    .orderBy(...newestFirst)
+    .prepare(UNNAMED);
+});
+
 const selectView = statement(
   (db) =>
     new Map(
       orderViews.map((view) => [
         view,
         db
-          .select(summaryColumns)
+          .select({ summary })
           .from(orders)
           .where(and(openInLab, viewConditions[view], atStage, lessUrgent))
           .orderBy(urgency)
@@ -65,6 +90,19 @@ const selectOpenDetails = statement((db) =>
     .limit(rowsWanted)
     .prepare('open_order_details'),
 );
+
+function pageOfSummaries(
+  rows: { summary: OrderSummary }[],
+  limit: number,
+  keyOf: (order: OrderSummary) => unknown,
+): Page<OrderSummary> {
+  return toPage(
+    rows,
+    limit,
+    (row) => keyOf(row.summary),
+    (row) => row.summary,
+  );
+}
 
 function byUrgencyFrom({ cursor, limit }: PageQuery): Record<string, unknown> {
   const [rank, time, id] = readCursor(cursor, urgencyKey) ?? [0, '-infinity', ''];
@@ -87,7 +125,7 @@ async function pageOfView(
       stage: query.stage ?? null,
       ...byUrgencyFrom(query),
     });
-  return toPage(rows.map(toWire), query.limit, urgencyOf, (order) => order);
+  return pageOfSummaries(rows, query.limit, urgencyOf);
 }
 
 /** A search, else a view (most urgent first), else a day. Searches and days come newest first. */
@@ -110,22 +148,10 @@ export async function pageOfOrders(
     id,
     rows: limit + 1,
   };
-  // Implied by the stage, and said so that a search for a common name reads only open orders.
-  const unfinished = query.stage && query.stage !== 'done' ? isOpen : undefined;
-  const select = q
-    ? db
-        .select(summaryColumns)
-        .from(orders)
-        .where(and(eq(orders.labId, labId), matching(q), atStage, unfinished, older))
-        .orderBy(desc(orders.acceptedAt), desc(orders.id))
-        .limit(rowsWanted)
-    : selectDay(db);
-  return toPage(
-    await select.execute(values),
-    limit,
-    (order) => [order.acceptedAt, order.id],
-    toWire,
-  );
+  const rows = await (q
+    ? selectFound(db).execute({ ...values, ...termOf(q) })
+    : selectDay(db).execute(values));
+  return pageOfSummaries(rows, limit, (order) => [order.acceptedAt, order.id]);
 }
 
 export async function pageOfOpenOrders(

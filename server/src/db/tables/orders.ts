@@ -61,7 +61,8 @@ export const orders = pgTable(
     checkedValues: json().$type<[paramKey: string, value: string, unit: string][]>(),
   },
   (table) => [
-    index('orders_by_acceptance').on(table.labId, table.acceptedAt, table.id),
+    // It carries the search text, so that a search for a common name reads this index alone.
+    index('orders_by_acceptance').on(table.labId, table.acceptedAt, table.id, table.searchText),
     index('orders_by_other_slot_day')
       .on(table.labId, table.slotOn, table.acceptedAt, table.id)
       .where(sql`slot_on <> accepted_on`),

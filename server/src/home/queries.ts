@@ -10,6 +10,7 @@ import { listDrawers, readDrawer } from '../cash/drawers';
 import type { Db } from '../db/database';
 import { countPendingDisposals } from '../disposals/queries';
 import type { Actor } from '../http/actor';
+import { fromJson } from '../http/json';
 import { readRevenue } from '../ledger/revenue';
 import { countOrders } from '../orders/counts';
 import { pageOfOrders } from '../orders/lists';
@@ -31,7 +32,7 @@ async function gather<const T extends object>(
 export function readHome(db: Db, { id, role, labId }: Actor, now: Date): Promise<Home> {
   const day = dayOf(now);
   const top = async (view: OrderView, limit = ROWS): Promise<OrderSummary[]> =>
-    (await pageOfOrders(db, labId, { view, limit }, now)).items;
+    (await pageOfOrders(db, labId, { view, limit }, now)).items.map(fromJson);
   const panics = pageOfAlerts(db, labId, { kind: 'panic', limit: MAX_PAGE });
   const bookings = pageOfBookings(db, labId, { status: 'pending', limit: ROWS }, now);
   const shared = {

@@ -16,6 +16,7 @@ import type { Actor } from './actor';
 import type { UploadedFile } from './body';
 import { outcomeOf, runOnce, type Claim, type Outcome } from './idempotency';
 import { checked, readInput, type Input } from './input';
+import { jsonResponse } from './json';
 import { describe, writeHeaders } from './openapi';
 
 export type Env = { Bindings: HttpBindings; Variables: { actor: Actor | null } };
@@ -47,7 +48,7 @@ export interface Api {
 export type Admit = (c: Context<Env>, endpoint: Endpoint) => Promise<Actor | null>;
 
 function respond({ status, answer }: Outcome): Response {
-  return new Response(answer, { status, headers: { 'Content-Type': 'application/json' } });
+  return jsonResponse(answer, status);
 }
 
 // The fingerprint is of the body as sent, so that a replay still matches after an upgrade.

@@ -8,12 +8,13 @@ import { unionAll } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 import { statement, type Db } from '../db/database';
 import { isOpen, orders } from '../db/tables/orders';
+import { fromJson, type Json } from '../http/json';
 import { readCursor, toPage } from '../http/paging';
 import { summaryColumns } from './columns';
 import { detailFields, toOrder } from './detail';
 import { matchesTerm, termOf } from './search';
 import { acceptedThatDay, onlySlottedThatDay, openInLab, urgency, viewConditions } from './views';
-import { wireObject } from './wire';
+import { wireObject, wireText } from './wire';
 
 /** PostgreSQL plans a statement without a name afresh for each set of values. */
 const UNNAMED = '';
@@ -21,9 +22,10 @@ const UNNAMED = '';
 const { placeholder } = sql;
 const rowsWanted = placeholder('rows');
 const atStage = sql`(${placeholder('stage')}::text is null or ${orders.stage} = ${placeholder('stage')})`;
+const amongIds = sql`(${placeholder('ids')}::text[] is null or ${orders.id} = any(${placeholder('ids')}))`;
 
-// PostgreSQL writes a row's JSON in a fraction of the time that mapping its columns takes here.
-const summary = wireObject(summaryColumns);
+// PostgreSQL writes each row's JSON, and the answer carries that text without reading it.
+const summary = wireText(wireObject(summaryColumns));
 
 const newestFirst = [desc(orders.acceptedAt), desc(orders.id)];
 const recencyKey = z.tuple([instantIn, idIn]);
@@ -85,21 +87,21 @@ const selectOpenDetails = statement((db) =>
   db
     .select(detailFields)
     .from(orders)
-    .where(and(openInLab, lessUrgent))
+    .where(and(openInLab, amongIds, lessUrgent))
     .orderBy(urgency)
     .limit(rowsWanted)
     .prepare('open_order_details'),
 );
 
 function pageOfSummaries(
-  rows: { summary: OrderSummary }[],
+  rows: { summary: Json<OrderSummary> }[],
   limit: number,
   keyOf: (order: OrderSummary) => unknown,
-): Page<OrderSummary> {
+): Page<Json<OrderSummary>> {
   return toPage(
     rows,
     limit,
-    (row) => keyOf(row.summary),
+    (row) => keyOf(fromJson(row.summary)),
     (row) => row.summary,
   );
 }
@@ -115,7 +117,7 @@ async function pageOfView(
   view: OrderView,
   query: OrdersQuery,
   now: Date,
-): Promise<Page<OrderSummary>> {
+): Promise<Page<Json<OrderSummary>>> {
   const rows = await selectView(db)
     .get(view)!
     .execute({
@@ -134,7 +136,7 @@ export async function pageOfOrders(
   labId: string,
   query: OrdersQuery,
   now: Date,
-): Promise<Page<OrderSummary>> {
+): Promise<Page<Json<OrderSummary>>> {
   const { q, view, date: day = dayOf(now), limit } = query;
   if (view && !q) return pageOfView(db, labId, view, query, now);
 
@@ -157,10 +159,14 @@ export async function pageOfOrders(
 export async function pageOfOpenOrders(
   db: Db,
   labId: string,
-  query: PageQuery,
+  query: PageQuery & { ids?: string[] },
   now: Date,
 ): Promise<Page<Order>> {
-  const rows = await selectOpenDetails(db).execute({ labId, ...byUrgencyFrom(query) });
+  const rows = await selectOpenDetails(db).execute({
+    labId,
+    ids: query.ids ?? null,
+    ...byUrgencyFrom(query),
+  });
   return toPage(
     rows.map((row) => toOrder(row, now)),
     query.limit,

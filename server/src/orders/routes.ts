@@ -6,12 +6,15 @@ import {
 } from '@vialdesk/domain/contracts/orders';
 import type { Deps } from '../deps';
 import type { Api } from '../http/api';
+import { pageResponse } from '../http/json';
 import { countOrders } from './counts';
 import { readOrder } from './detail';
 import { pageOfOpenOrders, pageOfOrders } from './lists';
 
 export function orderRoutes(api: Api, { db, clock }: Deps): void {
-  api.handle(listOrders, ({ actor, query }) => pageOfOrders(db, actor.labId, query, clock()));
+  api.handle(listOrders, async ({ actor, query }) =>
+    pageResponse(await pageOfOrders(db, actor.labId, query, clock())),
+  );
   api.handle(listOpenOrders, ({ actor, query }) =>
     pageOfOpenOrders(db, actor.labId, query, clock()),
   );

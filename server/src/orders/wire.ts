@@ -1,4 +1,5 @@
 import { sql, type Column, type GetColumnData, type SQL } from 'drizzle-orm';
+import type { Json } from '../http/json';
 
 type Iso<T> = T extends Date ? string : T;
 
@@ -24,10 +25,15 @@ function wireValue(column: Column): SQL {
 export function wireObject<C extends Record<string, Column>>(
   columns: C,
 ): SQL<Wire<{ [K in keyof C]: GetColumnData<C[K]> }>> {
-  const pairs = Object.entries(columns).map(
-    ([key, column]) => sql`'${sql.raw(key)}', ${wireValue(column)}`,
+  const named = Object.entries(columns).map(
+    ([key, column]) => sql`${wireValue(column)} as ${sql.identifier(key)}`,
   );
-  return sql`json_build_object(${sql.join(pairs, sql`, `)})`;
+  // Quicker than `json_build_object`, and written without spaces.
+  return sql`(select row_to_json(wired) from (select ${sql.join(named, sql`, `)}) wired)`;
+}
+
+export function wireText<T>(json: SQL<T>): SQL<Json<T>> {
+  return sql`${json}::text`;
 }
 
 export function wireList<T>(item: SQL<T>, from: SQL, orderBy: Column | SQL): SQL<T[]> {

@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
-import { Activity, use, type ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
+import { Freeze } from 'react-freeze';
 import { Platform, StyleSheet, View } from 'react-native';
 import { space } from '@/constants/theme';
 import { CoveredContext } from '@/contexts/PlaceContext';
@@ -40,7 +41,7 @@ export function EndlessList<Item>(props: Props<Item>): ReactNode {
   const isPaused = use(CoveredContext) && Platform.OS === 'web';
 
   return (
-    <Activity mode={isPaused ? 'hidden' : 'visible'}>
+    <Freeze freeze={isPaused}>
       <FlashList
         data={items}
         keyExtractor={keyOf}
@@ -67,7 +68,7 @@ export function EndlessList<Item>(props: Props<Item>): ReactNode {
         keyboardShouldPersistTaps="handled"
         tabIndex={0}
       />
-    </Activity>
+    </Freeze>
   );
 }
 

@@ -2,5 +2,7 @@
 import { register } from 'tsx/esm/api';
 
 register();
+// The source maps of pdf.js would fill most of the thread's heap.
+process.setSourceMapsEnabled(false);
 
 export default (await import('@vialdesk/server/document-worker')).default;

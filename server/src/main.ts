@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { DrizzleQueryError } from 'drizzle-orm';
 import { pino } from 'pino';
 import { createLogger } from './log';
 import { createGatewaySms } from './mail/sms-gateway';
@@ -24,7 +25,9 @@ async function start(): Promise<RunningServer> {
 }
 
 const { deps, stop } = await start().catch((error: Error) => {
-  console.error(`Vialdesk cannot start: ${error.message}`);
+  // A failed migration's own message is its SQL. The reason is in the cause.
+  const { message } = (error instanceof DrizzleQueryError && error.cause) || error;
+  console.error(`Vialdesk cannot start: ${message}`);
   process.exit(1);
 });
 const stopSweeper = startSweeper(deps);

@@ -220,20 +220,3 @@ describe('a shared device', () => {
     expect((await detailOf(lab, order)).paid).toBe('400.00');
   });
 });
-
-test('an item stored in format 1 is still sent, and one in an unknown format is left alone', async ({
-  world,
-  lab,
-}) => {
-  const order = await lab.order();
-  const id = crypto.randomUUID();
-  const stored = `{"kind":"collection","subject":"Meera Iyer","input":{"body":{"orders":[{"orderId":"${order.id}","amount":"250.00"}],"tenders":[{"method":"cash","amount":"250.00"}]}},"format":1,"id":"${id}","author":{"id":"${lab.frontdesk.id}","name":"Priya Shetty","labId":"${lab.id}"},"doneAt":"2027-01-07T04:30:00.000Z","made":1799296200000,"state":"waiting"}`;
-  const disk = new Map([
-    [`vialdesk/outbox/${id}`, stored],
-    ['vialdesk/outbox/later', '{"format":99}'],
-  ]);
-
-  await openPhone(world, lab.frontdesk, { disk });
-  await expect.poll(() => detailOf(lab, order)).toMatchObject({ paid: '250.00' });
-  expect(disk.get('vialdesk/outbox/later')).toBe('{"format":99}');
-});

@@ -46,7 +46,7 @@ export function useFeed(): Feed {
 
 export function useToggles(): ToggleControls {
   const saved = useResource(togglesResource);
-  const write = useWrite(changeToggles, { refreshes: ['notifications'] });
+  const write = useWrite(changeToggles, { refreshes: ['staff'] });
   const [unsaved, setUnsaved] = useState<Partial<Toggles>>({});
   return {
     ...saved,

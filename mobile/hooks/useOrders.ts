@@ -1,7 +1,12 @@
 import { dayOf, type Day } from '@vialdesk/domain/calendar';
 import type { Alert } from '@vialdesk/domain/contracts/alerts';
 import type { Page } from '@vialdesk/domain/contracts/fields';
-import type { Order, OrderCounts, OrderSummary } from '@vialdesk/domain/contracts/orders';
+import {
+  listOrders,
+  type Order,
+  type OrderCounts,
+  type OrderSummary,
+} from '@vialdesk/domain/contracts/orders';
 import { matchesSearch } from '@vialdesk/domain/pipeline/search';
 import { byUrgency, inView, onDay } from '@vialdesk/domain/pipeline/views';
 import { knownOrders } from '@/services/knownOrders';
@@ -102,7 +107,10 @@ export function useOrders(filter: OrderFilter | null): OrderList {
     ...others,
     ...fetched.filter((order) => !isMoved(order.id) || fits(order, filter, now)),
   ];
-  const standsIn = isPartial && (items.length > 0 || Boolean(filter.q));
+  // The views and today's list draw on what is fetched ahead, so finding nothing is an answer too.
+  const isKnown =
+    (filter.date ?? dayOf(now)) === dayOf(now) && cache.snapshots(listOrders).length > 0;
+  const standsIn = isPartial && (items.length > 0 || Boolean(filter.q) || isKnown);
 
   return {
     ...source,

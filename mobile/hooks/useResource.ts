@@ -1,6 +1,8 @@
 import { keepPreviousData, skipToken, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { use } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
+import { CoveredContext, PlaceContext } from '@/contexts/PlaceContext';
 import { useBackend, useMe, useWorkspace } from '@/contexts/SessionContext';
 import type {
   AnyPage,
@@ -39,6 +41,12 @@ interface Options {
 const nothing: ResourceKey = ['', {}, { topics: [], keep: false, paged: false }];
 const noPages: ResourceKey = ['', {}, { topics: [], keep: false, paged: true }];
 
+/** A tab that is out of sight follows changes at the slower pace of fetching ahead. */
+function useIsShown(): boolean {
+  const { isTab } = use(PlaceContext);
+  return !(use(CoveredContext) && isTab);
+}
+
 /** This user's queued writes within a scope that an answer stamped `asOf` does not hold. */
 export function useQueuedSince(scope: Scope, asOf = Infinity): Item[] {
   const { id } = useMe().staff;
@@ -50,8 +58,10 @@ export function useQueuedSince(scope: Scope, asOf = Infinity): Item[] {
 
 export function useResource<T>(resource: Resource<T> | null, options: Options = {}): Loaded<T> {
   const { cache } = useWorkspace();
+  const isShown = useIsShown();
   const { data, isLoading, error, refetch } = useQuery({
     ...(resource ? cache.optionsFor(resource) : { queryKey: nothing, queryFn: skipToken }),
+    enabled: isShown && resource !== null,
     placeholderData: resource && options.keepPrevious ? keepPreviousData : undefined,
   } as ReturnType<typeof cache.optionsFor<T>>);
 
@@ -69,9 +79,11 @@ export function usePagedResource<P extends AnyPage>(
   options: Options = {},
 ): LoadedPages<P> {
   const { cache } = useWorkspace();
+  const isShown = useIsShown();
   const { data, isLoading, error, refetch, hasNextPage, isFetchingNextPage, fetchNextPage } =
     useInfiniteQuery({
       ...(resource ? cache.optionsForPages(resource) : { queryKey: noPages, queryFn: skipToken }),
+      enabled: isShown && resource !== null,
       placeholderData: resource && options.keepPrevious ? keepPreviousData : undefined,
     } as ReturnType<typeof cache.optionsForPages<P>>);
   const pages = data?.pages;

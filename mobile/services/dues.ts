@@ -28,7 +28,11 @@ export interface ShownDue extends Due {
 export const moneyScope = { topics: ['money'] } as const;
 
 export function duesResource(query: DuesFilter): PagedResource<DuesPage> {
-  return pagedResource(listDues, { query }, { ...moneyScope, keep: !query.q });
+  return pagedResource(
+    listDues,
+    { query },
+    { ...moneyScope, keep: !query.q && !query.band && !query.sort },
+  );
 }
 
 export function balancesResource(orderIds: string[]): Resource<{ items: Due[] }> {

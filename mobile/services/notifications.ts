@@ -17,4 +17,4 @@ export const feedResource: PagedResource<Page<Notification>> = pagedResource(
   scope,
 );
 export const unreadResource: Resource<Unread> = resource(getUnread, {}, scope);
-export const togglesResource: Resource<Toggles> = resource(getToggles, {}, scope);
+export const togglesResource: Resource<Toggles> = resource(getToggles, {}, { topics: ['staff'] });

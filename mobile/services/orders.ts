@@ -10,39 +10,32 @@ import {
   type OrdersQuery,
   type OrderSummary,
 } from '@vialdesk/domain/contracts/orders';
-import {
-  filling,
-  pagedResource,
-  resource,
-  type PagedResource,
-  type Resource,
-} from './cache/resource';
+import { pagedResource, resource, type PagedResource, type Resource } from './cache/resource';
 
 export type OrderFilter = Pick<OrdersQuery, 'date' | 'stage' | 'view' | 'q'>;
 
 export const orderResource = (id: string): Resource<Order> =>
   resource(getOrder, { params: { id } }, { topics: ['orders'], id });
 
+/** A narrowed list is not kept: hours later, the orders fetched ahead give a truer one offline. */
 export const ordersResource = (filter: OrderFilter): PagedResource<Page<OrderSummary>> =>
   pagedResource(
     listOrders,
     { query: { ...filter, limit: filter.view === 'bench' ? MAX_PAGE : undefined } },
-    { topics: ['orders'], keep: !filter.q },
+    {
+      topics: ['orders'],
+      keep: !filter.q && !filter.stage && (filter.view ?? 'bench') === 'bench',
+    },
   );
 
 export const orderCountsResource = (date: Day): Resource<OrderCounts> =>
   resource(getOrderCounts, { query: { date } }, { topics: ['orders'] });
 
-/** Fetched only for the details that it leaves in the cache. */
-export const openOrdersResource = (cursor: string | undefined): Resource<Page<Order>> =>
+export const openOrdersResource = (ids: string[]): Resource<Page<Order>> =>
   resource(
     listOpenOrders,
-    { query: { cursor } },
-    {
-      topics: ['orders'],
-      keep: false,
-      fills: ({ items }) => items.map((order) => filling(orderResource(order.id), order)),
-    },
+    { query: { ids: ids.join(), limit: ids.length } },
+    { topics: ['orders'] },
   );
 
 /** `Meera Iyer · ORD-24081` */

@@ -110,6 +110,39 @@ test('an order that was never opened goes through the whole pipeline offline', a
   expect([stage, ...results.map(({ value }) => value)]).toEqual(['qc', '138', '4.2', '101']);
 });
 
+test('lists that were never opened work offline, and every screen counts the queued work', async ({
+  lab,
+  phoneOf,
+}) => {
+  await lab.book();
+  const order = await lab.order({ patientName: 'Ravi K' }, 'verified');
+  const done = await lab.order({ patientName: 'Farah Khan' }, 'qc');
+  await lab.owner.ok.post(`/orders/${done.id}/report/generate`, {});
+  const redraw = await lab.order({ patientName: 'Leela Das' }, 'received');
+  await lab.owner.ok.post(`/orders/${redraw.id}/steps`, { step: 'reject', reason: 'clotted' });
+  const [bench, desk] = [await phoneOf(lab.technician), await phoneOf(lab.frontdesk)];
+  const openTab = (page, name) => page.getByRole('tab', { name }).click();
+  for (const page of [bench, desk]) {
+    await expect.poll(() => storedKeys(page, order.id)).not.toEqual([]);
+    await goOffline(page);
+  }
+
+  await button(bench, /^Start/).click();
+  await button(bench, 'Processing, 1').click();
+  await expect(shown(bench, 'Showing only the orders saved on this device')).toBeVisible();
+  await expect(button(bench, /^(Ravi K|Farah Khan|Leela Das)/)).toContainText(['Pending sync']);
+  await expect(button(bench, /^(Farah Khan|Leela Das)/)).toHaveCount(0);
+  await openTab(bench, 'Home');
+  await button(bench, /^1 to recollect/).click();
+  await expect(button(bench, /^(Ravi K|Farah Khan|Leela Das)/)).toHaveText([/Leela Das/]);
+
+  await openTab(desk, 'Bookings');
+  await expect(bookingCard(desk)).toBeVisible();
+  await openTab(desk, 'Dues');
+  await expect(group(desk, 'Outstanding')).toContainText('₹3,600.00');
+  await expect(button(desk, /^Collect from Farah Khan/)).toBeVisible();
+});
+
 test("a panic value typed offline still alerts after a colleague's step got there first", async ({
   lab,
   phoneOf,

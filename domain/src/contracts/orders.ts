@@ -104,12 +104,20 @@ export const getOrderCounts = endpoint({
   response: orderCountsSchema,
 });
 
+export const MAX_ORDERS_ASKED = 50;
+
 export const listOpenOrders = endpoint({
   method: 'get',
   path: '/open-orders',
   summary: "The bench's orders in full, for a phone to keep for offline work",
   access: 'seeWork',
-  query: pageQuery,
+  query: pageQuery.extend({
+    ids: textIn(2000)
+      .describe(`Only these, of up to ${MAX_ORDERS_ASKED} order IDs joined by commas`)
+      .transform((text) => text.split(','))
+      .pipe(z.array(z.string()).max(MAX_ORDERS_ASKED))
+      .optional(),
+  }),
   response: pageOf(orderSchema),
 });
 

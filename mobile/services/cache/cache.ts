@@ -18,6 +18,8 @@ export interface Cache {
   optionsForPages<P extends AnyPage>(
     resource: PagedResource<P>,
   ): UseInfiniteQueryOptions<Snapshot<P>, Error, Pages<P>, readonly unknown[], PageParam>;
+  /** Fetches it without caching it. */
+  load<T>(resource: Resource<T>): Promise<Snapshot<T>>;
   /** Fetches it unless the cached answer is still current. Never rejects. */
   prefetch<T>(resource: Resource<T>): Promise<void>;
   read<T>(resource: Resource<T>): T | undefined;
@@ -60,9 +62,10 @@ export function createCache(api: Api, reconciler: Reconciler): Cache {
 
   const cache: Cache = {
     client,
+    load: (resource) => load(resource, () => resource.fetch(api)),
     optionsFor: (resource) => ({
       queryKey: resource.key,
-      queryFn: () => load(resource, () => resource.fetch(api)),
+      queryFn: () => cache.load(resource),
       gcTime: gcTimeOf(resource.key),
     }),
     optionsForPages: (resource) => ({

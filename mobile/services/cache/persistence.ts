@@ -7,6 +7,8 @@ import type { Pages } from './cache';
 import type { ResourceKey, Snapshot } from './resource';
 
 export interface StoredLists {
+  /** The highest stamp on the answers that were restored. */
+  lastStamp: number;
   stop(): void;
   clear(): Promise<void>;
 }
@@ -48,9 +50,15 @@ function contentOf({ state }: Query): unknown {
   return 'pages' in data ? data : data.value;
 }
 
+function stampsOf({ data }: Entry): number[] {
+  return ('pages' in data ? data.pages : [data]).map(({ asOf }) => asOf);
+}
+
+/** What is on screen, then the open orders, then the most recently fetched. */
 function mostWantedFirst(one: Query, other: Query): number {
-  const onScreen = Number(other.isActive()) - Number(one.isActive());
-  return onScreen || other.state.dataUpdatedAt - one.state.dataUpdatedAt;
+  const need = (query: Query): number =>
+    Number(query.isActive()) + Math.sign(query.getObserversCount());
+  return need(other) - need(one) || other.state.dataUpdatedAt - one.state.dataUpdatedAt;
 }
 
 /**
@@ -68,6 +76,7 @@ export async function persistLists(
   const inTurn = createTurns();
   let timer: ReturnType<typeof setTimeout> | undefined;
   let isStopped = false;
+  let lastStamp = 0;
 
   async function restore(): Promise<void> {
     const keys = await keysUnder(storage, PREFIX);
@@ -77,15 +86,17 @@ export async function persistLists(
       const query = queries.build(client, { queryKey: entry.key as readonly unknown[] });
       query.setData(entry.data, { updatedAt: entry.updatedAt, manual: true });
       query.invalidate();
+      lastStamp = Math.max(lastStamp, ...stampsOf(entry));
       stored.set(name, { content: contentOf(query), size: text.length });
     }
     await storage.multiRemove(keys.filter((name) => !stored.has(name)));
   }
 
   async function save(): Promise<void> {
+    // Storage is asked, because the outbox or another tab may have cleared it since the last save.
+    const unwanted = new Set(await keysUnder(storage, prefix));
     if (isStopped) return;
     const room = { ...cacheBudget };
-    const unwanted = new Set(stored.keys());
     const changed: { name: string; text: string; content: unknown }[] = [];
 
     for (const query of queries.getAll().sort(mostWantedFirst)) {
@@ -93,7 +104,7 @@ export async function persistLists(
       if (!keep || !query.state.data) continue;
       const name = prefix + query.queryHash;
       const content = contentOf(query);
-      const known = stored.get(name);
+      const known = unwanted.has(name) ? stored.get(name) : undefined;
       const text = known?.content === content ? null : JSON.stringify(entryOf(query));
       const size = name.length + (text?.length ?? known?.size ?? 0);
       const shelf = id ? 'records' : 'lists';
@@ -118,7 +129,8 @@ export async function persistLists(
   // Without storage the lists still work for as long as the app is open.
   await restore().catch(() => undefined);
   const unsubscribe = queries.subscribe((event) => {
-    if (event.type !== 'updated' || event.action.type !== 'success') return;
+    const change = event.type === 'updated' ? event.action.type : event.type;
+    if (!['success', 'setState', 'removed'].includes(change)) return;
     timer ??= setTimeout(() => {
       timer = undefined;
       inTurn(save).catch(() => undefined);
@@ -126,6 +138,7 @@ export async function persistLists(
   });
 
   return {
+    lastStamp,
     stop() {
       isStopped = true;
       unsubscribe();

@@ -27,6 +27,6 @@ export async function saveToggles(
       .values(off.map((toggleGroup) => ({ staffId, toggleGroup })))
       .onConflictDoNothing();
   }
-  tx.changed(actor.labId, 'notifications', staffId);
+  tx.changed(actor.labId, 'staff', staffId);
   return readToggles(tx.db, staffId);
 }

@@ -73,10 +73,13 @@ export function createBackend(surroundings: Surroundings): Backend {
 
     async function reloadMe(): Promise<boolean> {
       const fresh = await api.call(getMe, {}).catch(() => null);
-      if (!fresh || session.getState().workspace?.api !== api) return false;
+      const { workspace } = session.getState();
+      if (!fresh || workspace?.api !== api) return false;
       const next = replaceEqualDeep(me, fresh);
       if (next === me) return true;
+      const hasNewRole = next.staff.role !== me.staff.role;
       me = next;
+      if (hasNewRole) workspace.takeNewRole();
       session.setState({ me });
       await vault.saveMe(me);
       return true;

@@ -1,6 +1,7 @@
 import { dayOf, formatTime } from '@vialdesk/domain/calendar';
 import { createContext, use, type ComponentProps, type ReactNode } from 'react';
 import { Banner } from '@/components/ui/Banner';
+import { useCan } from '@/contexts/SessionContext';
 import { useHasPassed, useNow } from '@/hooks/useClock';
 import { useDisconnection } from '@/hooks/useConnection';
 import { useNav } from '@/hooks/useNav';
@@ -27,6 +28,7 @@ export function SyncBanner(): ReactNode {
   const isInTray = use(InTray);
   const now = useNow(60_000);
   const offline = useDisconnection();
+  const mayAlert = useCan('runPipeline');
   const { mine, colleagues } = useTray();
   const { waiting, refused } = mine;
   const isSlow = useHasPassed(waiting[0] && Date.parse(waiting[0].doneAt) + USUAL_SEND_MS);
@@ -37,7 +39,8 @@ export function SyncBanner(): ReactNode {
     waiting.length > 0 && (offline || isSlow) && `${waiting.length} waiting to send`,
     theirs.length > 0 && describeUnsent(theirs),
   ].filter(Boolean);
-  const unsentPanics = theirs.filter((item) => item.panics?.length && !item.alerted);
+  const stranded = mayAlert ? theirs : [...mine.items, ...theirs];
+  const unsentPanics = stranded.filter((item) => item.panics?.length && !item.alerted);
   const [panic] = unsentPanics;
 
   function status(): Pick<ComponentProps<typeof Banner>, 'tone' | 'title' | 'message' | 'icon'> {

@@ -111,11 +111,7 @@ export function createOutboxActions(parts: Parts): OutboxActions {
       await outbox.remove([refused]);
     },
     async sendFor(authorId) {
-      // What the author's own role no longer allowed was never judged on its merits.
-      for (const { id, author, refusal } of outbox.items()) {
-        if (author.id !== authorId || refusal?.code !== 'ROLE_FORBIDDEN') continue;
-        await outbox.update(id, { state: 'waiting', refusal: undefined, alerted: undefined });
-      }
+      await sender.reopen(({ author }) => author.id === authorId);
       sender.sendingFor.setState(({ authorIds }) => ({ authorIds: [...authorIds, authorId] }));
     },
     sendingFor: sender.sendingFor,

@@ -1,4 +1,5 @@
 import type { Change } from '@vialdesk/domain/contracts/live';
+import { queueable } from '@vialdesk/domain/contracts/queueable';
 import type { Staff } from '@vialdesk/domain/contracts/staff';
 import { findAppliedWrites, MAX_KEYS_ASKED } from '@vialdesk/domain/contracts/writes';
 import { can } from '@vialdesk/domain/permissions';
@@ -7,7 +8,7 @@ import type { Api } from '../http/api';
 import type { Connection } from '../http/connection';
 import { asCallError, type CallError } from '../http/errors';
 import { backOffMs } from '../timing';
-import { changesOf, endpointOf, needsAlert, type Item } from './item';
+import { changesOf, endpointOf, isMoney, needsAlert, type Item } from './item';
 import { planJobs, type Job } from './plan';
 import type { OutboxStore } from './store';
 
@@ -25,6 +26,8 @@ export interface Sender {
   sendingFor: StoreApi<{ authorIds: string[] }>;
   /** Asks the server which of these it has applied already, and marks those. */
   settleApplied(items: Item[]): Promise<void>;
+  /** Queues again the items that were turned away for the sender's role, and so never judged. */
+  reopen(isWanted: (item: Item) => boolean): Promise<void>;
   /** Resolves when nothing is on its way. */
   idle(): Promise<void>;
   /** Forgets all back-off and tries now. */
@@ -58,6 +61,17 @@ export function createSender({ outbox, api, connection, staff, onChanges }: Part
     const { id, role } = staff();
     const { authorIds } = sendingFor.getState();
     return author.id === id || (can(role, 'sendForOthers') && authorIds.includes(author.id));
+  }
+
+  function roleAllows(item: Item): boolean {
+    return can(staff().role, queueable[item.kind].access);
+  }
+
+  async function reopen(isWanted: (item: Item) => boolean): Promise<void> {
+    for (const item of outbox.items()) {
+      if (item.refusal?.code !== 'ROLE_FORBIDDEN' || !isWanted(item)) continue;
+      await outbox.update(item.id, { state: 'waiting', refusal: undefined });
+    }
   }
 
   async function markApplied(item: Item): Promise<void> {
@@ -109,6 +123,8 @@ export function createSender({ outbox, api, connection, staff, onChanges }: Part
   async function send(job: Job): Promise<void> {
     const { item } = job;
     const { answer = null, refusal } = await post(job);
+    // The alert is still owed, and waits for a sender whose role may raise it.
+    if (job.alertOnly && refusal?.code === 'ROLE_FORBIDDEN') throw refusal;
     if (job.alertOnly) return outbox.update(item.id, { alerted: !refusal });
     if (refusal) return markRefused(item, refusal);
     await markApplied(item);
@@ -130,7 +146,9 @@ export function createSender({ outbox, api, connection, staff, onChanges }: Part
     if (isStopped) return;
     const isOnline = connection.isOnline();
     const isStuck = ({ id }: Item): boolean => isOnline && (setbacks.get(id)?.failures ?? 0) > 1;
-    const jobs = planJobs(outbox.items().filter(isMineToSend), isStuck);
+    const jobs = planJobs(outbox.items().filter(isMineToSend), isStuck).filter(
+      ({ item, alertOnly }) => !alertOnly || roleAllows(item),
+    );
     // While the server is out of reach, one item is enough to find out when it is back.
     for (const job of isOnline ? jobs : jobs.slice(0, 1)) {
       const { id } = job.item;
@@ -165,12 +183,19 @@ export function createSender({ outbox, api, connection, staff, onChanges }: Part
     watchers,
     sendingFor,
     settleApplied,
+    reopen,
     async idle() {
       while (onTheWay.size > 0) await Promise.all(onTheWay.values());
     },
     wake() {
       forgetSetbacks();
-      void outbox.reload().then(pump);
+      // Refused money stays as it is, since its collector may be answering for it just now.
+      const mayGoNow = (item: Item): boolean =>
+        !isStopped && isMineToSend(item) && roleAllows(item) && !isMoney(item);
+      void outbox
+        .reload()
+        .then(() => reopen(mayGoNow))
+        .then(pump);
     },
     stop() {
       isStopped = true;

@@ -9,7 +9,7 @@ export interface OutboxStore {
   /** Oldest first. */
   items(): Item[];
   /** A number above every earlier one, even if the phone's clock has been set back. */
-  stamp(): number;
+  stamp(alsoAbove?: number): number;
   reload(): Promise<void>;
   /** Rejects if the item could not be stored. */
   add(item: Item): Promise<void>;
@@ -99,7 +99,7 @@ export function createOutboxStore(storage: Storage, makeRoom: () => Promise<void
   return {
     store,
     items,
-    stamp: () => (lastStamp = Math.max(Date.now(), lastStamp + 1)),
+    stamp: (alsoAbove = 0) => (lastStamp = Math.max(Date.now(), lastStamp + 1, alsoAbove + 1)),
     reload: () => inTurn(readAll).catch(() => undefined),
     add: (item) => inTurn(() => write(item).then(publish)),
     update: (id, progress) => inTurn(() => amend(id, progress)).catch(() => undefined),

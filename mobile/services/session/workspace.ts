@@ -3,6 +3,7 @@ import type { Staff } from '@vialdesk/domain/contracts/staff';
 import { createCache, type Cache } from '../cache/cache';
 import { persistLists } from '../cache/persistence';
 import { createRefresher } from '../cache/refresher';
+import type { ResourceKey } from '../cache/resource';
 import type { Api } from '../http/api';
 import type { Connection } from '../http/connection';
 import { openStream } from '../live/stream';
@@ -22,6 +23,8 @@ export interface Workspace {
   /** Resolves once what is on screen has been fetched again. */
   refresh(topics: readonly Topic[]): Promise<void>;
   wake(): void;
+  /** Drops the lists fetched under the last role, and sends what that role held up. */
+  takeNewRole(): void;
   /** Ends all activity, and leaves storage as it is. */
   stop(): void;
   /** Also clears this person's cached lists. Their unsent items stay. */
@@ -52,6 +55,7 @@ export async function openWorkspace(parts: Parts): Promise<Workspace> {
   const cache = createCache(api, createReconciler(outbox, sender, staffId));
   const refresher = createRefresher(cache.client);
   const lists = await persistLists(cache.client, surroundings, staffId);
+  outbox.stamp(lists.lastStamp);
 
   // One small request finds out whether the rest are worth making.
   async function poll(): Promise<void> {
@@ -102,6 +106,12 @@ export async function openWorkspace(parts: Parts): Promise<Workspace> {
     },
     wake() {
       stream.reconnect();
+      sender.wake();
+    },
+    takeNewRole() {
+      void cache.client.resetQueries({
+        predicate: ({ queryKey }) => !(queryKey as ResourceKey)[2].id,
+      });
       sender.wake();
     },
     stop,

@@ -8,9 +8,10 @@ import { bookingSchema, type Booking } from '@vialdesk/domain/contracts/bookings
 import { idIn, type Page, type PageQuery } from '@vialdesk/domain/contracts/fields';
 import { notFound } from '@vialdesk/domain/refusal';
 import { subHours } from 'date-fns/subHours';
-import { and, asc, desc, eq, gte, lt, sql, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, gte, lt, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 import { z } from 'zod';
+import { counter } from '../db/counter';
 import type { Db } from '../db/database';
 import { bookings } from '../db/tables/bookings';
 import { readCursor, toPage } from '../http/paging';
@@ -29,7 +30,7 @@ export function describeBooking(booking: Pick<Booking, 'patientName' | 'type'>):
 }
 
 /** The domain's `statusAt`. */
-function readsAs(status: BookingStatus, now: Date): SQL {
+function readsAs(status: BookingStatus, now: Date | Placeholder): SQL {
   const stored = eq(bookings.status, status);
   if (status === 'pending') return sql`${stored} and ${gte(bookings.respondBy, now)}`;
   if (status !== 'expired') return stored;
@@ -76,8 +77,14 @@ export async function pageOfBookings(
   );
 }
 
-export async function countPendingBookings(db: Db, labId: string, now: Date): Promise<number> {
-  return db.$count(bookings, and(eq(bookings.labId, labId), readsAs('pending', now)));
+const countPending = counter(
+  'count_pending_bookings',
+  bookings,
+  and(eq(bookings.labId, sql.placeholder('labId')), readsAs('pending', sql.placeholder('now'))),
+);
+
+export function countPendingBookings(db: Db, labId: string, now: Date): Promise<number> {
+  return countPending(db, { labId, now });
 }
 
 export async function readBooking(db: Db, labId: string, id: string, now: Date): Promise<Booking> {

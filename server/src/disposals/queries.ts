@@ -3,6 +3,7 @@ import { idIn, instantIn, type Page } from '@vialdesk/domain/contracts/fields';
 import { notFound } from '@vialdesk/domain/refusal';
 import { and, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
+import { counter } from '../db/counter';
 import type { Db } from '../db/database';
 import { disposalPhotos as photos, disposalRequests as requests } from '../db/tables/disposals';
 import type { Tx } from '../db/transact';
@@ -81,6 +82,12 @@ export async function pageOfDisposals(
   );
 }
 
-export async function countPendingDisposals(db: Db, labId: string): Promise<number> {
-  return db.$count(requests, and(eq(requests.labId, labId), eq(requests.status, 'pending')));
+const countPending = counter(
+  'count_pending_disposals',
+  requests,
+  and(eq(requests.labId, sql.placeholder('labId')), eq(requests.status, 'pending')),
+);
+
+export function countPendingDisposals(db: Db, labId: string): Promise<number> {
+  return countPending(db, { labId });
 }

@@ -2,6 +2,7 @@ import { dayIn, idIn, type Page } from '@vialdesk/domain/contracts/fields';
 import type { Settlement, SettlementsQuery } from '@vialdesk/domain/contracts/settlements';
 import { and, desc, eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
+import { counter } from '../db/counter';
 import type { Db } from '../db/database';
 import { settlements } from '../db/tables/settlements';
 import { inRange } from '../exports/range';
@@ -35,9 +36,12 @@ export async function pageOfSettlements(
   return toPage(rows, query.limit, (row) => [row.periodTo, row.id], toSettlement);
 }
 
-export async function countFailedPayouts(db: Db, labId: string): Promise<number> {
-  return db.$count(
-    settlements,
-    and(eq(settlements.labId, labId), eq(settlements.status, 'failed')),
-  );
+const countFailed = counter(
+  'count_failed_payouts',
+  settlements,
+  and(eq(settlements.labId, sql.placeholder('labId')), eq(settlements.status, 'failed')),
+);
+
+export function countFailedPayouts(db: Db, labId: string): Promise<number> {
+  return countFailed(db, { labId });
 }

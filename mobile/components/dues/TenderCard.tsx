@@ -14,6 +14,7 @@ import { FormAmount, FormDate, FormText } from '@/components/ui/FormFields';
 import { Inline } from '@/components/ui/Inline';
 import { Strip } from '@/components/ui/Strip';
 import { Text } from '@/components/ui/Text';
+import { wrapsBelow } from '@/components/ui/wrapsBelow';
 import { useReferenceWarning } from '@/hooks/usePayments';
 import type { Tenders } from '@/hooks/useTenders';
 import { useToday } from '@/hooks/useToday';
@@ -154,7 +155,7 @@ export function TenderCard({ tenders, place, orderIds, onSubmit }: Props): React
 
 const styles = StyleSheet.create({
   centred: { justifyContent: 'center' },
-  fields: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
+  fields: wrapsBelow(160),
   field: { flexGrow: 1, flexBasis: '40%', minWidth: 124 },
   whole: { flexBasis: '100%' },
   remove: { alignSelf: 'flex-end', marginVertical: -10 },

@@ -26,7 +26,7 @@ function project(platform) {
     ),
     moduleNameMapper: { ...preset.moduleNameMapper, '^@/(.*)': '<rootDir>/mobile/$1' },
     setupFiles: [support('keep-fetch.cjs'), ...preset.setupFiles, support('native-modules.tsx')],
-    setupFilesAfterEnv: [support('strict-console.ts')],
+    setupFilesAfterEnv: [support('strict-console.ts'), support('stop-timers.ts')],
   };
 }
 
@@ -36,6 +36,4 @@ module.exports = {
   globalSetup: support('start-server.cjs'),
   globalTeardown: support('stop-server.cjs'),
   testTimeout: 120_000,
-  // An app never exits: its timers for clearing files and cached lists outlive the tests.
-  forceExit: true,
 };

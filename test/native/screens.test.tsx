@@ -5,7 +5,7 @@ import { File } from 'expo-file-system';
 import { keychain } from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
 import { routes, screenNames } from '@/app/routes/table';
-import { createLab, install } from './support/app';
+import { createLab, install, press, type } from './support/app';
 
 const REFUSED = 'This screen is not part of your role';
 const MISSING = 'This page does not exist';
@@ -14,7 +14,6 @@ const troubles = [REFUSED, MISSING, 'Something went wrong', 'Could not load this
 let lab;
 beforeAll(async () => void (lab = await createLab()));
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const selectedTab = async () =>
   (await screen.findByRole('tab', { selected: true })).props.accessibilityLabel;
 
@@ -32,9 +31,17 @@ function linkTo(name) {
   return path.replace(':id', ids[path.split('/')[0]] ?? order.id).replace(':version', '1');
 }
 
+/** Words outside a Text, which a browser shows and a phone does not. */
+function bareStrings({ type, children }) {
+  if (/Text|TSpan/.test(type)) return [];
+  return (children ?? []).flatMap((child) =>
+    typeof child === 'string' ? child : bareStrings(child),
+  );
+}
+
 async function signIn({ identifier, password }) {
-  fireEvent.changeText(await screen.findByLabelText('Email or phone'), identifier);
-  fireEvent.changeText(screen.getByLabelText('Password'), password);
+  await type('Email or phone', identifier);
+  await type('Password', password);
   await press('Sign in');
 }
 
@@ -45,6 +52,7 @@ test.each(roles)('every screen opens from its link for the %s, or is refused', a
   for (const name of screenNames) {
     await app.launch(linkTo(name));
     seen[name] = troubles.filter((trouble) => screen.queryAllByText(trouble).length > 0);
+    seen[name].push(...[screen.toJSON()].flat().flatMap(bareStrings));
     wanted[name] = can(role, routes[name].ability) ? [] : [REFUSED];
     screen.unmount();
   }
@@ -92,7 +100,9 @@ test('Acceptance 12: CSV export', async () => {
   await press(/Export/);
   await waitFor(() => expect(shareAsync).toHaveBeenCalled());
 
-  const [header, ...rows] = (await new File(shareAsync.mock.lastCall[0]).text()).trim().split('\n');
+  const csv = new File(shareAsync.mock.lastCall[0]);
+  const [header, ...rows] = (await csv.text()).trim().split('\n');
+  expect([...(await csv.bytes()).slice(0, 3)]).toEqual([0xef, 0xbb, 0xbf]);
   expect(header).toContain('gross,commission');
   expect(rows).toHaveLength(3);
 });

@@ -7,6 +7,8 @@ const world = await startWorld();
 
 /** Each request makes a new lab and answers with its logins and records. */
 const labs = createServer((_, response) => {
+  // Jest blocks while it compiles, and would then reuse a connection that had timed out.
+  response.setHeader('Connection', 'close');
   stockLab(world).then(
     (lab) => response.end(JSON.stringify(lab)),
     (error) => response.writeHead(500).end(error.stack),

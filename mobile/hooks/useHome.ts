@@ -9,6 +9,7 @@ import { useToday } from './useToday';
 export interface HomeProps<H extends Home = Home> {
   home: H;
   queued: Loaded<H>['queued'];
+  refetch: () => unknown;
 }
 
 export function useHome(): Loaded<Home> {

@@ -45,6 +45,9 @@ test("the technician's bench puts a panic first as it happens, then the least ti
   await expect(page.getByText('Panic · Glucose 620 mg/dL')).toBeVisible();
   await expect.poll(() => isAbove(critical, late)).toBe(true);
 
+  await lab.book();
+  await expect(control(page, /1 booking · \d\d:\d\d/)).toBeInViewport();
+
   await control(page, '1 late').click();
   await expect(control(page, /ORD-\d+/)).toHaveText([/Farida Shaikh/]);
 });

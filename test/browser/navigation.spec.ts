@@ -71,6 +71,11 @@ test('on a wide screen a list stays beside its detail, which swaps in place', as
   }
   await button(page, 'Back').last().click();
   await expect(page.getByText('Nothing open')).toBeVisible();
+
+  await page.goto(`staff/${lab.technician.id}`);
+  await expect(page.getByRole('button', { name: lab.frontdesk.name })).toBeVisible();
+  await button(page, 'Back').last().click();
+  await expect(page.getByText('Nothing open')).toBeVisible();
   await button(page, 'Back').click();
   await expect(page).toHaveURL(/\/app\/home$/);
 });

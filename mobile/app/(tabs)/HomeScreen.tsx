@@ -8,20 +8,20 @@ import { useHome } from '@/hooks/useHome';
 
 export function HomeScreen(): ReactNode {
   const source = useHome();
-  const { data: home, queued } = source;
-  if (home?.role === 'technician') return <TechnicianHome home={home} queued={queued} />;
+  const { data: home, queued, refetch } = source;
 
-  return (
-    <Screen onRefresh={source.refetch}>
-      <Loadable source={{ ...source, data: home }}>
-        {(loaded) =>
-          loaded.role === 'owner' ? (
-            <OwnerHome home={loaded} queued={queued} />
-          ) : (
-            <DeskHome home={loaded} queued={queued} />
-          )
-        }
-      </Loadable>
-    </Screen>
-  );
+  switch (home?.role) {
+    case 'owner':
+      return <OwnerHome home={home} queued={queued} refetch={refetch} />;
+    case 'technician':
+      return <TechnicianHome home={home} queued={queued} refetch={refetch} />;
+    case 'frontdesk':
+      return <DeskHome home={home} queued={queued} refetch={refetch} />;
+    case undefined:
+      return (
+        <Screen onRefresh={refetch}>
+          <Loadable source={source}>{() => null}</Loadable>
+        </Screen>
+      );
+  }
 }

@@ -1,8 +1,11 @@
 import { Fragment, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Screen } from '@/components/shell/Screen';
 import type { IconName } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { SectionHeading } from '@/components/ui/SectionHeading';
+import { space } from '@/constants/theme';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useNav } from '@/hooks/useNav';
 import type { Destination } from '@/types/navigation';
 
@@ -41,22 +44,27 @@ const sections: Record<string, Entry[]> = {
 
 export function MoreScreen(): ReactNode {
   const nav = useNav();
+  const isWide = useIsWide();
   return (
     <Screen>
       {Object.entries(sections).map(([heading, entries]) => (
         <Fragment key={heading}>
           <SectionHeading title={heading} />
-          {entries.map(([title, hint, icon, to]) => (
-            <Row
-              key={title}
-              title={title}
-              subtitle={hint}
-              icon={icon}
-              onPress={() => nav.open(...to)}
-            />
-          ))}
+          <View style={[styles.entries, isWide && styles.grid]}>
+            {entries.map(([title, hint, icon, to]) => (
+              <View key={title} style={isWide && styles.cell}>
+                <Row title={title} subtitle={hint} icon={icon} onPress={() => nav.open(...to)} />
+              </View>
+            ))}
+          </View>
         </Fragment>
       ))}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  entries: { rowGap: space.sm },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  cell: { width: '49.4%' },
+});

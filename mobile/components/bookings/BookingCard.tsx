@@ -14,6 +14,8 @@ import { colours } from '@/constants/theme';
 import { useCan } from '@/contexts/SessionContext';
 import { useStanding } from '@/hooks/useBookings';
 import { useNow } from '@/hooks/useClock';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
+import { useOpenId } from '@/hooks/useNav';
 import type { Item } from '@/services/outbox/item';
 import { formatWhen } from '@/utils/time';
 import { AnswerButtons } from './AnswerButtons';
@@ -25,11 +27,15 @@ interface Props {
   onPress?: () => void;
 }
 
+const icons = { home: 'home-outline', center: 'business-outline' } as const;
+
 export function BookingCard({ booking, queued, onPress }: Props): ReactNode {
   const { status, isUnsent } = useStanding(booking, queued);
   const mayAnswer = useCan('answerBookings');
   const now = useNow(millisecondsInMinute);
+  const isOpen = useOpenId() === booking.id;
   const isExpired = status === 'expired';
+  const isNarrow = useIsNarrow();
   const atHome = booking.type === 'home';
   const tests = booking.tests.map((test) => test.name).join(', ');
 
@@ -37,14 +43,14 @@ export function BookingCard({ booking, queued, onPress }: Props): ReactNode {
     <Card
       label={`Booking for ${booking.patientName}`}
       variant={status === 'pending' ? 'outlined' : 'plain'}
-      style={isExpired && styles.expired}
+      style={[isExpired && styles.expired, isOpen && styles.open]}
     >
       <Row
         bare
-        icon={atHome ? 'home-outline' : 'business-outline'}
+        icon={isNarrow ? undefined : icons[booking.type]}
         iconTone={isExpired ? 'neutral' : undefined}
         title={patientLine(booking)}
-        subtitle={`${tests} · ${formatRupees(booking.amount)}`}
+        subtitle={`${tests}\u00A0· ${formatRupees(booking.amount)}`}
         trailing={<BookingBadge booking={booking} status={status} />}
         onPress={onPress}
       />
@@ -70,4 +76,5 @@ export function BookingCard({ booking, queued, onPress }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   expired: { backgroundColor: colours.page, borderColor: colours.track },
+  open: { backgroundColor: colours.tint, borderColor: colours.brandEdge },
 });

@@ -5,14 +5,21 @@ import { Badge } from '@/components/ui/Badge';
 import { useNow } from '@/hooks/useClock';
 import { formatCountdown } from '@/utils/time';
 
-export function Countdown({ booking }: { booking: Booking }): ReactNode {
+interface Props {
+  booking: Booking;
+  /** Words before the time. */
+  of?: string;
+}
+
+export function Countdown({ booking, of }: Props): ReactNode {
   const now = useNow();
   const isExpiring = now >= reminderTime(booking).getTime();
+  const left = formatCountdown(Date.parse(booking.respondBy) - now);
   return (
     <Badge
       tone={isExpiring ? 'warning' : 'neutral'}
       icon={isExpiring ? 'alarm' : 'timer-outline'}
-      label={formatCountdown(Date.parse(booking.respondBy) - now)}
+      label={of ? `${of} · ${left}` : left}
     />
   );
 }

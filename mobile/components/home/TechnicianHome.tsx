@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { BenchList } from '@/components/orders/BenchList';
 import { Stack } from '@/components/ui/Stack';
 import type { HomeProps } from '@/hooks/useHome';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useListed } from '@/hooks/useOrders';
 import { BenchFlags } from './BenchFlags';
 import { Panics } from './Panics';
@@ -11,20 +12,32 @@ import { WaitingBookings } from './WaitingBookings';
 
 export function TechnicianHome(props: HomeProps<HomeOf<'technician'>>): ReactNode {
   const { home, queued } = props;
+  const isWide = useIsWide();
+  const figures = (
+    <>
+      <StageTiles {...props} />
+      <BenchFlags {...props} withBookings={!isWide} />
+    </>
+  );
+  const bookings = (
+    <Stack>
+      <WaitingBookings {...props} />
+    </Stack>
+  );
+
   return (
     <BenchList
       firstRows={useListed(home.bench, queued)}
       alerts={<Panics {...props} />}
-      above={
-        <>
-          <StageTiles {...props} />
-          <BenchFlags views={home.counts.views} />
-        </>
-      }
-      below={
-        <Stack>
-          <WaitingBookings {...props} />
-        </Stack>
+      above={!isWide && figures}
+      below={!isWide && bookings}
+      aside={
+        isWide && (
+          <>
+            {figures}
+            {bookings}
+          </>
+        )
       }
     />
   );

@@ -18,9 +18,17 @@ interface Props {
   alerts?: ReactNode;
   above?: ReactNode;
   below?: ReactNode;
+  aside?: ReactNode;
 }
 
-export function BenchList({ title, firstRows = [], alerts, above, below }: Props): ReactNode {
+export function BenchList({
+  title,
+  firstRows = [],
+  alerts,
+  above,
+  below,
+  aside,
+}: Props): ReactNode {
   const bench = useBench();
   const rows = bench.data ? bench.items : firstRows;
   const batch = useBatch(rows);
@@ -29,7 +37,7 @@ export function BenchList({ title, firstRows = [], alerts, above, below }: Props
   const isBusy = search.isActive || batch.isOn;
 
   return (
-    <Screen scroll={false} footer={batch.isOn && <BatchBar batch={batch} />}>
+    <Screen scroll={false} aside={aside} footer={batch.isOn && <BatchBar batch={batch} />}>
       <EndlessList
         source={search.isActive ? search.found : bench}
         items={search.isActive ? search.found.items : rows}

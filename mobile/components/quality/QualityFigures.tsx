@@ -8,6 +8,7 @@ import { KeyValue } from '@/components/ui/KeyValue';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Text } from '@/components/ui/Text';
+import { counted } from '@/utils/words';
 
 function duration(minutes: number | null): string {
   return minutes === null ? 'None yet' : formatDuration(minutesToMilliseconds(minutes));
@@ -28,11 +29,19 @@ export function QualityFigures({ quality }: { quality: LabQuality }): ReactNode 
         <KeyValue label="Median turnaround" value={duration(quality.medianTatMinutes)} />
       </Card>
 
-      <SectionHeading title="Rejected samples" />
+      <SectionHeading title="Rejections" />
       <Card>
-        <KeyValue strong label="Rejected" value={`${samplesRejected} of ${samplesReceived}`} />
+        <KeyValue
+          strong
+          label="Samples rejected"
+          value={`${samplesRejected} of ${samplesReceived}`}
+        />
         {quality.rejections.map(({ reason, count }) => (
-          <KeyValue key={reason} label={rejectionReasonLabels[reason]} value={String(count)} />
+          <KeyValue
+            key={reason}
+            label={rejectionReasonLabels[reason]}
+            value={counted(count, 'tube')}
+          />
         ))}
       </Card>
 

@@ -19,7 +19,7 @@ export function Bell(): ReactNode {
       {unread > 0 && (
         <View aria-hidden style={styles.count}>
           <Text variant="small" colour="surface" allowFontScaling={false}>
-            {unread > 99 ? '99+' : unread}
+            {unread > 9 ? '9+' : unread}
           </Text>
         </View>
       )}
@@ -31,7 +31,7 @@ const styles = StyleSheet.create({
   count: {
     position: 'absolute',
     top: space.xs,
-    right: space.xs,
+    left: 26,
     minWidth: 18,
     height: 18,
     alignItems: 'center',

@@ -22,7 +22,7 @@ export function Choices<Value extends string>(props: ChoicesProps<Value>): React
     <View
       role="radiogroup"
       aria-label={field.label}
-      style={[styles.group, layout !== 'scroll' && styles.wrapping]}
+      style={[styles.group, layout === 'scroll' ? styles.filling : styles.wrapping]}
     >
       {options.map((option) => (
         <Chip
@@ -42,7 +42,11 @@ export function Choices<Value extends string>(props: ChoicesProps<Value>): React
   return (
     <Field hideLabel={!showLabel} {...field}>
       {layout === 'scroll' ? (
-        <ScrollView horizontal keyboardShouldPersistTaps="handled">
+        <ScrollView
+          horizontal
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.filling}
+        >
           {chips}
         </ScrollView>
       ) : (
@@ -54,8 +58,9 @@ export function Choices<Value extends string>(props: ChoicesProps<Value>): React
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', gap: 6 },
+  filling: { flexGrow: 1 },
   wrapping: { flexWrap: 'wrap' },
   segments: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.sm - 2 },
-  scroll: { flexShrink: 0 },
+  scroll: { flexGrow: 1, flexShrink: 0 },
   wrap: { flexShrink: 1 },
 });

@@ -1,3 +1,4 @@
+import { glucose } from '../support/catalogue';
 import { pdfOfSize, pdfSaying } from '../support/pdfs';
 import { expect, test } from './support/fixtures';
 
@@ -54,8 +55,10 @@ test('an upload needs a connection, and can be retried after a failure', async (
   lab,
   phoneOf,
 }) => {
-  const { id } = await lab.order({}, 'qc');
+  const { id } = await lab.order({ tests: [{ ...glucose, name: 'Culture', params: [] }] }, 'qc');
   const page = await phoneOf(lab.technician, `orders/${id}/report`);
+  await expect(page.getByText('Culture has no values to print')).toBeVisible();
+  await expect(button(page, 'Release report')).toBeHidden();
   await pick(page, 'Upload PDF', 'scan.pdf', await pdfSaying('No name here'));
 
   await page.context().setOffline(true);
@@ -99,6 +102,21 @@ test('a report is released in one tap, and amended after a correction', async ({
   const download = page.waitForEvent('download');
   await button(page, 'Share report').click();
   expect((await download).suggestedFilename()).toBe(`Report-${id}-v2.pdf`);
+});
+
+test('a report waits for a correction that is still on the phone', async ({ lab, phoneOf }) => {
+  const { id } = await lab.order({}, 'qc');
+  const page = await phoneOf(lab.technician, `orders/${id}/results`);
+  const held = new Promise((resolve) => void page.route('**/results', resolve, { times: 1 }));
+  await page.getByLabel('Reason for the correction').fill('Misread');
+  await page.getByRole('textbox', { name: 'Glucose' }).fill('87');
+  await button(page, 'Upload report').click();
+
+  await expect(page.getByText('The preview follows in a moment.')).toBeVisible();
+  await expect(button(page, 'Release report')).toBeDisabled();
+  await (await held).continue();
+  await expect(shown(page, 'Report preview')).toContainText(/Glucose\s*87/);
+  await expect(button(page, 'Release report')).toBeEnabled();
 });
 
 test('a withdrawn report leaves the screen at front desk', async ({ lab, phoneOf }) => {

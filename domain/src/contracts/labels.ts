@@ -3,13 +3,13 @@ import { endpoint } from './endpoint';
 import { idIn, textIn } from './fields';
 import { bySignedLink, linkSchema } from './media';
 
-const MAX_ORDERS = 100;
-const TOO_MANY = `Print labels for at most ${MAX_ORDERS} orders at a time.`;
+export const MAX_LABELLED = 200;
+export const TOO_MANY_LABELS = `Print labels for at most ${MAX_LABELLED} orders at a time.`;
 
 const orders = textIn(4000)
-  .describe(`Up to ${MAX_ORDERS} order IDs, joined by commas`)
+  .describe(`Up to ${MAX_LABELLED} order IDs, joined by commas`)
   .transform((list) => [...new Set(list.split(',').map((id) => id.trim()))])
-  .refine((ids) => ids.length <= MAX_ORDERS, TOO_MANY);
+  .refine((ids) => ids.length <= MAX_LABELLED, TOO_MANY_LABELS);
 
 export const getLabelsLink = endpoint({
   method: 'get',

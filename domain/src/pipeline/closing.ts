@@ -14,6 +14,12 @@ export function whyNoReport(order: Pick<Order, 'stage' | 'tests' | 'results'>): 
   return blockers.length > 0 ? new Refusal('STEP_NOT_ALLOWED', blockersText(blockers)) : null;
 }
 
+/** A generated report that left out a booked test would pass for a whole one. */
+export function whyOnlyUpload({ tests }: Pick<Order, 'tests'>): string | null {
+  const bare = tests.find(({ params }) => params.length === 0);
+  return bare ? `${bare.name} has no values to print. Upload the report as a PDF.` : null;
+}
+
 export function applyReport(
   order: Order,
   report: { key: string; source: ReportSource; reason?: string | null },

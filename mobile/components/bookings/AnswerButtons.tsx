@@ -2,6 +2,7 @@ import type { Booking } from '@vialdesk/domain/contracts/bookings';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
+import { ShieldedButton } from '@/components/ui/ShieldedButton';
 import { Text } from '@/components/ui/Text';
 import { toast } from '@/components/ui/Toast';
 import { useEnqueue } from '@/hooks/useOutbox';
@@ -42,7 +43,7 @@ export function AnswerButtons({ booking, isExpired }: Props): ReactNode {
           disabled={isExpired}
           onPress={() => setRejecting(true)}
         />
-        <Button label="Accept" disabled={isExpired} onPress={accept} />
+        <ShieldedButton label="Accept" disabled={isExpired} onPress={accept} />
       </ButtonRow>
       {isRejecting && <RejectDialog booking={booking} onClose={() => setRejecting(false)} />}
     </>

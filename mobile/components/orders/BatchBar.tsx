@@ -1,8 +1,10 @@
 import { useState, type ReactNode } from 'react';
+import { MAX_LABELLED, TOO_MANY_LABELS } from '@vialdesk/domain/contracts/labels';
 import { canTake } from '@vialdesk/domain/pipeline/progress';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Button } from '@/components/ui/Button';
 import { confirm } from '@/components/ui/confirm';
+import { ShieldedButton } from '@/components/ui/ShieldedButton';
 import { toast } from '@/components/ui/Toast';
 import { batchSteps, type Batch, type BatchStep } from '@/hooks/useBatch';
 import { useNav } from '@/hooks/useNav';
@@ -14,7 +16,6 @@ const verbs: Record<BatchStep, [todo: string, done: string]> = {
   start: ['Start', 'started'],
 };
 const REFUSALS_NAMED = 3;
-const MAX_LABELLED = 100;
 
 function refusalText(refusals: string[]): string {
   const more = refusals.length - REFUSALS_NAMED;
@@ -46,21 +47,20 @@ export function BatchBar({ batch }: { batch: Batch }): ReactNode {
     if (done > 0) toast(`${counted(done, 'sample')} ${verbs[step][1]}`);
   }
 
+  function openLabels(): void {
+    if (chosen.length > MAX_LABELLED) toast(TOO_MANY_LABELS, 'error');
+    else nav.open('Labels', { id: chosen.map(({ id }) => id).join(',') });
+  }
+
   return (
     <ActionBar
       error={refusalText(batch.refusals)}
       reason={chosen.length === 0 ? 'Tick or scan the samples to take together' : null}
     >
       {chosen.length === 0 && <Button variant="secondary" label="Close" onPress={batch.end} />}
-      {chosen.length > 0 && chosen.length <= MAX_LABELLED && (
-        <Button
-          variant="secondary"
-          label="Labels"
-          onPress={() => nav.open('Labels', { id: chosen.map(({ id }) => id).join(',') })}
-        />
-      )}
+      {chosen.length > 0 && <Button variant="secondary" label="Labels" onPress={openLabels} />}
       {offers.map(({ step, count }) => (
-        <Button
+        <ShieldedButton
           key={step}
           label={`${verbs[step][0]} ${count}`}
           busy={isRunning}

@@ -12,10 +12,10 @@ import { headingOf } from '@/components/reports/headingOf';
 import { ResultsSummary } from '@/components/results/ResultsSummary';
 import { Screen } from '@/components/shell/Screen';
 import { ActionBar } from '@/components/ui/ActionBar';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { SectionHeading } from '@/components/ui/SectionHeading';
+import { ShieldedButton } from '@/components/ui/ShieldedButton';
 import { useCan } from '@/contexts/SessionContext';
 import { useNav } from '@/hooks/useNav';
 import type { LoadedOrder } from '@/hooks/useOrders';
@@ -62,7 +62,7 @@ export function OrderDetail({ order, source }: { order: Order; source: LoadedOrd
       footer={
         step && (
           <ActionBar>
-            <Button {...step} />
+            <ShieldedButton {...step} />
           </ActionBar>
         )
       }

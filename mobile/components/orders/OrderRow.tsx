@@ -5,9 +5,9 @@ import { exceeds, formatRupees, ZERO } from '@vialdesk/domain/money/amount';
 import { needsNewReport, statusLabel } from '@vialdesk/domain/pipeline/progress';
 import { PendingBadge } from '@/components/sync/PendingBadge';
 import { Badge } from '@/components/ui/Badge';
-import { Button } from '@/components/ui/Button';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { Row } from '@/components/ui/Row';
+import { ShieldedButton } from '@/components/ui/ShieldedButton';
 import { useCan } from '@/contexts/SessionContext';
 import { isBatchable, type Batch } from '@/hooks/useBatch';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
@@ -94,7 +94,7 @@ export function OrderRow({ order, action, batch }: Props): ReactNode {
       }
       action={
         button && (
-          <Button
+          <ShieldedButton
             key={id}
             compact
             aria-label={`${button.label}, ${patientName}`}

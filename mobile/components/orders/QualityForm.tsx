@@ -17,6 +17,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FormChoices, FormSelect, FormText } from '@/components/ui/FormFields';
+import { ShieldedButton } from '@/components/ui/ShieldedButton';
 import { toast } from '@/components/ui/Toast';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useNav } from '@/hooks/useNav';
@@ -103,7 +104,7 @@ export function QualityForm({ order: live }: { order: Order }): ReactNode {
       footer={
         <ActionBar reason={lack} error={error}>
           {mayPass && !isRejecting ? (
-            <Button
+            <ShieldedButton
               label={`Pass ${counted(tubes.length, 'tube')}`}
               onPress={() => submit({ step: 'verify' })}
             />

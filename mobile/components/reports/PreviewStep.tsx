@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { whyOnlyUpload } from '@vialdesk/domain/pipeline/closing';
 import { PdfPane } from '@/components/documents/PdfPane';
 import { NextSample } from '@/components/orders/NextSample';
 import { Screen } from '@/components/shell/Screen';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Button } from '@/components/ui/Button';
 import { column } from '@/components/ui/column';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ShieldedButton } from '@/components/ui/ShieldedButton';
 import { space } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/useConnection';
 import { useReleaseReport, useReportPreview } from '@/hooks/useReports';
@@ -19,7 +22,8 @@ interface Props extends Draft {
 }
 
 export function PreviewStep({ order, body, obstacle, hold, onCancel, ...draft }: Props): ReactNode {
-  const preview = useReportPreview(order, !hold);
+  const onlyUpload = whyOnlyUpload(order);
+  const preview = useReportPreview(order, !hold && !onlyUpload);
   const isOnline = useIsOnline();
   const release = useReleaseReport();
 
@@ -30,16 +34,27 @@ export function PreviewStep({ order, body, obstacle, hold, onCancel, ...draft }:
     else if (sent.error.code === 'CONFLICT') await preview.refetch();
   }
 
-  const reason = obstacle ?? (preview.data ? null : 'Waiting for the preview.');
+  const reason = obstacle ?? (preview.data || onlyUpload ? null : 'Waiting for the preview.');
+  const instead =
+    hold ||
+    (onlyUpload && (
+      <EmptyState
+        icon="document-attach-outline"
+        title="Choose the report’s PDF"
+        hint={onlyUpload}
+      />
+    ));
   const footer = (
     <ActionBar reason={reason} error={draft.pickError ?? release.error?.message}>
       <Button
-        variant="secondary"
+        variant={onlyUpload ? 'primary' : 'secondary'}
         label="Upload PDF"
         disabled={release.isSending}
         onPress={() => void draft.onPick()}
       />
-      <Button label="Release report" disabled={reason !== null} onPress={send} />
+      {!onlyUpload && (
+        <ShieldedButton label="Release report" disabled={reason !== null} onPress={send} />
+      )}
     </ActionBar>
   );
 
@@ -47,13 +62,13 @@ export function PreviewStep({ order, body, obstacle, hold, onCancel, ...draft }:
     <Screen
       {...headingOf(order, body.after ? `preview of version ${body.after + 1}` : 'report preview')}
       actions={onCancel && <Button variant="link" label="Cancel" onPress={onCancel} />}
-      scroll={Boolean(hold)}
+      scroll={Boolean(instead)}
       footer={footer}
     >
-      {draft.reasonField && !hold && (
+      {draft.reasonField && !instead && (
         <View style={[column, styles.reason]}>{draft.reasonField}</View>
       )}
-      {hold || <PdfPane title="Report preview" link={preview} />}
+      {instead || <PdfPane title="Report preview" link={preview} />}
       {!isOnline && <NextSample after={order.id} />}
     </Screen>
   );

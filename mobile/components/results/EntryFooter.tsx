@@ -6,7 +6,7 @@ import { whyNoStep } from '@vialdesk/domain/pipeline/steps';
 import { stepLabels } from '@vialdesk/domain/pipeline/terms';
 import { paramsOf } from '@vialdesk/domain/results/rows';
 import { ActionBar } from '@/components/ui/ActionBar';
-import { Button } from '@/components/ui/Button';
+import { ShieldedButton } from '@/components/ui/ShieldedButton';
 import { useIsKeyboardUp } from '@/hooks/useIsKeyboardUp';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useNav } from '@/hooks/useNav';
@@ -60,7 +60,7 @@ export function EntryFooter({ order, sheet, isCorrecting, onCompleting }: Props)
   if (isKeyboardUp && others.length > 0) return null;
   return (
     <ActionBar reason={reason} error={error}>
-      <Button
+      <ShieldedButton
         label={isCorrecting ? (nextAction(order)?.label ?? 'Go to report') : stepLabels.complete_qc}
         disabled={Boolean(reason)}
         onPress={finish}

@@ -46,6 +46,7 @@ export function ResultEntry({ order, isPending }: Props): ReactNode {
   const isCorrecting = isPastQc(order) && !isCompleting;
   const lacksReason = isCorrecting && reason.trim() === '';
   const skipped = groups.find(({ test }) => test.code === skippedCode);
+  const bare = order.tests.filter(({ params }) => params.length === 0);
   const consequence =
     order.reportStatus === 'current' ? ' The report becomes outdated until you replace it.' : '';
 
@@ -114,6 +115,13 @@ export function ResultEntry({ order, isPending }: Props): ReactNode {
           </Fragment>
         );
       })}
+      {bare.length > 0 && (
+        <Banner
+          tone="info"
+          title={`No values to enter for ${bare.map(({ name }) => name).join(', ')}`}
+          message="Complete QC, then upload the report as a PDF."
+        />
+      )}
       {skipped && (
         <NotPerformedDialog
           group={skipped}

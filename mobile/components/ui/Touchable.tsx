@@ -6,6 +6,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { noteTap } from '@/hooks/useDoubleTapShield';
 
 interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress?: () => unknown;
@@ -31,7 +32,10 @@ export function Touchable({ role = 'button', style, onPress, ...rest }: Props): 
   return (
     <Pressable
       role={role}
-      onPress={() => onPress?.()}
+      onPress={() => {
+        noteTap();
+        onPress?.();
+      }}
       style={({ pressed }) => [style, pressed && styles.pressed]}
       {...spaceBar}
       {...rest}

@@ -6,7 +6,7 @@ import {
   type generateReport,
   type previewReport,
 } from '@vialdesk/domain/contracts/reports';
-import { whyNoReport } from '@vialdesk/domain/pipeline/closing';
+import { whyNoReport, whyOnlyUpload } from '@vialdesk/domain/pipeline/closing';
 import { Refusal } from '@vialdesk/domain/refusal';
 import { reportFileName } from '@vialdesk/domain/reports/files';
 import type { Deps } from '../deps';
@@ -20,11 +20,9 @@ import { basisOf, sheetOf, type Issue } from './wording';
 
 type Preview = Received<typeof downloadPreview>['params'];
 
-/** A report that left out a booked test would pass for a whole one. */
 function whyNotGenerated(order: Order): Refusal | null {
-  const bare = order.tests.find(({ params }) => params.length === 0);
-  const message = `${bare?.name} has no values to print. Upload the report as a PDF.`;
-  return whyNoReport(order) ?? (bare ? new Refusal('STEP_NOT_ALLOWED', message) : null);
+  const message = whyOnlyUpload(order);
+  return whyNoReport(order) ?? (message ? new Refusal('STEP_NOT_ALLOWED', message) : null);
 }
 
 async function draw(

@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
 import type { Order } from '@vialdesk/domain/contracts/orders';
-import { isOpenPanic } from '@vialdesk/domain/pipeline/alerts';
 import { needsNewReport, statusLabel } from '@vialdesk/domain/pipeline/progress';
 import { rejectionReasonLabels } from '@vialdesk/domain/pipeline/terms';
 import { Banner } from '@/components/ui/Banner';
-import { alertsOf } from '@/services/queuedWork';
-import { PanicBanner } from './PanicBanner';
+import { OpenPanics } from './OpenPanics';
 
 export function OrderNotices({ order }: { order: Order }): ReactNode {
   const reasons = order.tubes.flatMap(({ status, reason }) =>
@@ -13,11 +11,7 @@ export function OrderNotices({ order }: { order: Order }): ReactNode {
   );
   return (
     <>
-      {alertsOf(order)
-        .filter(isOpenPanic)
-        .map((alert) => (
-          <PanicBanner key={alert.id} alert={alert} />
-        ))}
+      <OpenPanics order={order} />
       {order.cancelledAt ? (
         <Banner
           tone="error"

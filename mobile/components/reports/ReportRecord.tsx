@@ -3,6 +3,7 @@ import type { ReportVersion } from '@vialdesk/domain/contracts/report-version';
 import { useState, type ReactNode } from 'react';
 import { ReasonDialog } from '@/components/dues/ReasonDialog';
 import { NextSample } from '@/components/orders/NextSample';
+import { OpenPanics } from '@/components/orders/OpenPanics';
 import { Screen } from '@/components/shell/Screen';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Banner } from '@/components/ui/Banner';
@@ -40,6 +41,7 @@ export function ReportRecord({ order, newest, onReplace }: Props): ReactNode {
 
   return (
     <Screen {...headingOf(order, 'report')} footer={footer}>
+      <OpenPanics order={order} />
       {isCurrent && (
         <Banner
           tone="success"

@@ -513,7 +513,7 @@ CREATE INDEX "queued_mail_due" ON "queued_mail" USING btree ("send_at");--> stat
 CREATE UNIQUE INDEX "notifications_thread" ON "notifications" USING btree ("target_id","thread","staff_id");--> statement-breakpoint
 CREATE INDEX "notifications_feed" ON "notifications" USING btree ("staff_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread" ON "notifications" USING btree ("staff_id","kind","created_at") WHERE not read;--> statement-breakpoint
-CREATE INDEX "orders_by_acceptance" ON "orders" USING btree ("lab_id","accepted_at","id");--> statement-breakpoint
+CREATE INDEX "orders_by_acceptance" ON "orders" USING btree ("lab_id","accepted_at","id","search_text");--> statement-breakpoint
 CREATE INDEX "orders_by_other_slot_day" ON "orders" USING btree ("lab_id","slot_on","accepted_at","id") WHERE slot_on <> accepted_on;--> statement-breakpoint
 CREATE INDEX "orders_open" ON "orders" USING btree ("lab_id") WHERE (has_open_panic or (cancelled_at is null and report_status is distinct from 'current'));--> statement-breakpoint
 CREATE INDEX "orders_on_the_clock" ON "orders" USING btree ("tat_due_at") WHERE (stage <> 'done' and not breached and tat_due_at is not null);--> statement-breakpoint

@@ -59,3 +59,7 @@ CREATE TRIGGER disposal_change_is_announced BEFORE UPDATE ON disposal_requests F
   WHEN ((OLD.lab_id, OLD.requester_name, OLD.item, OLD.quantity, OLD.unit, OLD.category, OLD.reason)
     IS DISTINCT FROM (NEW.lab_id, NEW.requester_name, NEW.item, NEW.quantity, NEW.unit, NEW.category, NEW.reason))
   EXECUTE FUNCTION announce_disposal_again();
+--> statement-breakpoint
+
+-- The default sample is too coarse to tell a common name from a rare one, which need different plans.
+ALTER TABLE orders ALTER COLUMN search_text SET STATISTICS 1000;

@@ -64,6 +64,7 @@ export function createBackend(surroundings: Surroundings): Backend {
     let me = first;
     const credentials = createCredentials(publicApi, tokens, {
       renewed: (next) => vault.saveTokens(me.staff.id, next),
+      renewedElsewhere: () => vault.renewedElsewhere(me.staff.id),
       ended: (notice) => void leave(notice),
       roleChanged: () => void reloadMe(),
     });
@@ -108,9 +109,11 @@ export function createBackend(surroundings: Surroundings): Backend {
 
   async function open(): Promise<void> {
     const [stored] = await Promise.all([vault.read(), connection.restore(), outbox.reload()]);
-    if (stored) await enter(stored.tokens, stored.me);
-    else session.setState({ status: 'signedOut' });
     void vault.finishRevoking();
+    if (stored) return enter(stored.tokens, stored.me);
+    session.setState({ status: 'signedOut' });
+    // A sign-in that ended with its browser tab had no chance to clear its lists.
+    await clearStoredLists(storage).catch(() => undefined);
   }
 
   const opened = open();

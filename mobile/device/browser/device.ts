@@ -6,6 +6,7 @@ import { DateField } from './DateField';
 import { download, pickFile, releaseDownload } from './files';
 import { createNotifications } from './notifications';
 import { PdfView } from './PdfView';
+import { createSecrets } from './secrets';
 
 const vibrations: Record<Feedback, number[]> = { panic: [200, 80, 200], success: [40], tick: [10] };
 
@@ -21,12 +22,7 @@ export function browserDevice(apiUrl: string): Device {
   const basePath = process.env.EXPO_BASE_URL ?? '';
   return {
     apiUrl,
-    // A desk's PC is shared, so a session ends with its tab.
-    secrets: {
-      get: async (key) => sessionStorage.getItem(key),
-      set: async (key, value) => sessionStorage.setItem(key, value),
-      remove: async (key) => sessionStorage.removeItem(key),
-    },
+    secrets: createSecrets(),
     notifications: createNotifications(),
     pickPdf: () => pickFile('application/pdf,.pdf'),
     pickPhoto: () => pickFile('image/jpeg,image/png,image/webp'),

@@ -1,3 +1,4 @@
+import { getMe } from '@vialdesk/domain/contracts/me';
 import { describe, expect, onTestFinished, vi } from 'vitest';
 import { drafts } from '../../../test/support/drafts';
 import { test } from '../../../test/support/fixtures';
@@ -58,6 +59,46 @@ describe('a change of role', () => {
     await expect.poll(() => phone.session().me.staff.role).toBe('technician');
     expect(home().data).toBeUndefined();
     await expect.poll(() => cached(phone)).not.toContain('revenue');
+  });
+});
+
+describe('a sign-in', () => {
+  async function renewInTurn(world, tabs) {
+    for (const tab of tabs) {
+      world.clock.advanceMinutes(16);
+      await tab.session().workspace.api.call(getMe, {});
+    }
+    expect(tabs.map((tab) => tab.session().status)).not.toContain('signedOut');
+  }
+
+  test('lasts in a duplicated tab that slept through two renewals', async ({ world, lab }) => {
+    const first = await openPhone(world, lab.frontdesk);
+    const copy = await openPhone(world, lab.frontdesk, { disk: first.disk });
+    copy.keychain = first.keychain;
+    await copy.restart();
+    await renewInTurn(world, [first, first, copy, first]);
+  });
+
+  test('lasts on a phone that can no longer store its tokens', async ({ world, lab }) => {
+    const phone = await openPhone(world, lab.frontdesk);
+    vi.spyOn(phone.keychain, 'set').mockImplementation(() => {
+      throw new Error('Storage is full');
+    });
+    await renewInTurn(world, [phone, phone, phone]);
+  });
+
+  test('that ended with its tab leaves its unsent items and no lists', async ({ world, lab }) => {
+    const order = await lab.order();
+    const tab = await openPhone(world, lab.frontdesk);
+    tab.show(orderResource(order.id));
+    await expect.poll(() => cached(tab)).toContain(order.id);
+    tab.wifi.cut();
+    await tab.queue(drafts.cash(order, '100.00'));
+
+    tab.keychain.clear();
+    await tab.restart();
+    await expect.poll(() => cached(tab)).toBe('');
+    expect(tab.states()).toEqual(['waiting']);
   });
 });
 

@@ -12,6 +12,7 @@ export interface Credentials {
 
 interface Events {
   renewed(tokens: Tokens): Promise<void>;
+  renewedElsewhere(): Promise<Tokens | null>;
   /** The server no longer accepts this sign-in. */
   ended(notice: string): void;
   roleChanged(): void;
@@ -31,8 +32,8 @@ export function createCredentials(publicApi: Api, first: Tokens, on: Events): Cr
 
   async function renew(): Promise<void> {
     try {
-      const body = { refreshToken: tokens.refreshToken };
-      const next = await publicApi.call(refreshTokens, { body });
+      const { refreshToken } = (await on.renewedElsewhere()) ?? tokens;
+      const next = await publicApi.call(refreshTokens, { body: { refreshToken } });
       if (!isClosed) await on.renewed(next);
       tokens = next;
     } catch (error) {

@@ -10,6 +10,8 @@ import { createTurns } from '../timing';
 export interface Vault {
   read(): Promise<{ tokens: Tokens; me: Me } | null>;
   saveTokens(staffId: string, tokens: Tokens): Promise<void>;
+  /** The tokens that a copy of this tab has renewed since this one stored its own. */
+  renewedElsewhere(staffId: string): Promise<Tokens | null>;
   saveMe(me: Me): Promise<void>;
   forget(staffId: string): Promise<void>;
   /** Ends a sign-in on the server, now or at the next `finishRevoking` that gets through. */
@@ -17,12 +19,16 @@ export interface Vault {
   finishRevoking(): Promise<void>;
 }
 
+type StoredTokens = Tokens & { staffId: string };
+
 const TOKENS = 'vialdesk.tokens';
 const TO_REVOKE = 'vialdesk.revoke';
 const profileKey = (staffId: string): string => `vialdesk/profile/${staffId}`;
 
 export function createVault({ secrets, storage }: Surroundings, publicApi: Api): Vault {
   const inTurn = createTurns();
+  const readTokens = (): Promise<StoredTokens | null> => readJson(secrets.get(TOKENS));
+  let ownRefreshToken: string | undefined;
   // A phone that cannot store the sign-in still works until the app closes.
   const write = (job: () => Promise<unknown>): Promise<void> =>
     inTurn(job).then(
@@ -45,12 +51,20 @@ export function createVault({ secrets, storage }: Surroundings, publicApi: Api):
 
   return {
     async read() {
-      const tokens = await readJson<Tokens & { staffId: string }>(secrets.get(TOKENS));
+      const tokens = await readTokens();
+      ownRefreshToken = tokens?.refreshToken;
       const me = tokens && (await readJson<Me>(storage.getItem(profileKey(tokens.staffId))));
       return tokens && me && { tokens, me };
     },
     saveTokens: (staffId, tokens) =>
-      write(() => secrets.set(TOKENS, JSON.stringify({ ...tokens, staffId }))),
+      write(async () => {
+        await secrets.set(TOKENS, JSON.stringify({ ...tokens, staffId }));
+        ownRefreshToken = tokens.refreshToken;
+      }),
+    async renewedElsewhere(staffId) {
+      const tokens = await inTurn(readTokens);
+      return tokens?.staffId === staffId && tokens.refreshToken !== ownRefreshToken ? tokens : null;
+    },
     saveMe: (me) => write(() => storage.setItem(profileKey(me.staff.id), JSON.stringify(me))),
     forget: (staffId) =>
       write(() =>

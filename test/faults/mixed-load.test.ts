@@ -7,6 +7,7 @@ import { createStorm, WRITERS } from './support/storm';
 import { planVisits, playVisit } from './support/visits';
 
 const WRITES = Number(process.env.FAULT_WRITES ?? 500);
+const WRITES_PER_KILL = Math.max(150, Math.round(WRITES / 20));
 
 // A repeated notification replaces the earlier one, so only a trigger can count them.
 const COUNT_NOTICES = `
@@ -67,7 +68,7 @@ test(
     const labs = [await site.createLab(servers[0]), await site.createLab(servers[1])];
     await site.sql(COUNT_NOTICES);
 
-    const { write, tally, end } = createStorm(site, servers);
+    const { write, tally, end } = createStorm(site, servers, WRITES_PER_KILL);
     const { network } = servers[0];
     const plans = planVisits(WRITES);
     const visits = [];

@@ -2,14 +2,13 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { keyed } from '../../support/client';
 
 export const WRITERS = 16;
-const WRITES_PER_KILL = 150;
 const WRITES_PER_CUT = 35;
 
 /**
  * Sends writes to two servers as a phone's outbox would, under one key until they are answered.
  * Meanwhile it kills and replaces the servers in turn, and cuts their database connections.
  */
-export function createStorm(site, servers) {
+export function createStorm(site, servers, writesPerKill) {
   const tally = { writes: 0, retries: 0, kills: 0, cuts: 0 };
   let replacing;
 
@@ -33,8 +32,8 @@ export function createStorm(site, servers) {
   async function write(caller, verb, path, body) {
     const turn = ++tally.writes;
     // Both servers are back, and busy, before the next one is killed.
-    if (turn % WRITES_PER_KILL > WRITES_PER_KILL - 3 * WRITERS) await replacing;
-    if (turn % WRITES_PER_KILL === 0) replacing = replaceOne();
+    if (turn % writesPerKill > writesPerKill - 3 * WRITERS) await replacing;
+    if (turn % writesPerKill === 0) replacing = replaceOne();
     if (turn % WRITES_PER_CUT === 0) await cutConnections();
 
     const key = keyed();

@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig, type TestProjectInlineConfiguration as Project } from 'vitest/config';
+import { workers } from './test/support/workers';
 
 function project(test: Project['test']): Project {
   return {
@@ -17,7 +18,7 @@ function project(test: Project['test']): Project {
 
 export default defineConfig({
   test: {
-    maxWorkers: '100%',
+    maxWorkers: workers,
     projects: [
       project({
         name: 'source',

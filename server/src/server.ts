@@ -19,7 +19,7 @@ const DRAIN_MS = 20_000;
 /** Migrates the database and listens. */
 export async function startServer(parts: Parts): Promise<RunningServer> {
   const { settings, log } = parts;
-  const db = openDatabase(settings.DATABASE_URL, log);
+  const db = openDatabase(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE, log);
   await applyMigrations(db);
   const feed = openChangeFeed(settings.DATABASE_URL, log);
   const documents = openDocumentWorkers(parts.documentScript);

@@ -9,6 +9,11 @@ function address(protocol: RegExp, example: string): z.ZodType<string, string> {
 
 const settingsSchema = z.object({
   DATABASE_URL: address(/^postgres(ql)?$/, 'postgres://user:password@host/vialdesk'),
+  DATABASE_POOL_SIZE: z.coerce
+    .number('must be a number')
+    .int()
+    .min(4, 'must be 4 or more')
+    .default(16),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number('must be a port number').int().min(0).max(65_535).default(4000),
   PUBLIC_URL: address(/^https?$/, 'https://labs.example').transform((url) =>

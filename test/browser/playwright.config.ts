@@ -1,11 +1,12 @@
 import { defineConfig } from '@playwright/test';
 import { chromiumOptions } from '../../dev/server/chromium';
+import { workers } from '../support/workers';
 
 export default defineConfig({
   testMatch: '**/*.spec.ts',
   outputDir: '../../test-results',
   fullyParallel: true,
-  workers: '100%',
+  workers,
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

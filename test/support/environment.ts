@@ -14,6 +14,7 @@ export async function freeAddress() {
 export async function createEnvironment() {
   const env = {
     DATABASE_URL: siblingUrl(`vialdesk_test_${crypto.randomUUID().slice(0, 8)}`),
+    DATABASE_POOL_SIZE: '8',
     TOKEN_SECRET: crypto.randomUUID(),
     NETWORK_API_KEY: crypto.randomUUID(),
     PLATFORM_STATE_CODE: '29',

@@ -9,10 +9,10 @@ export type Database = Db & { $client: pg.Pool };
 const options = { casing: 'snake_case' } as const;
 const connections = new WeakMap<pg.PoolClient, Db>();
 
-export function openDatabase(url: string, log: Logger): Database {
+export function openDatabase(url: string, poolSize: number, log: Logger): Database {
   const pool = new pg.Pool({
     connectionString: url,
-    max: 16,
+    max: poolSize,
     connectionTimeoutMillis: 10_000,
     idleTimeoutMillis: 60_000,
     keepAlive: true,

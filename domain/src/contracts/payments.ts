@@ -224,7 +224,7 @@ export const settleUnapplied = endpoint({
   params: idParams,
   body: z
     .object({
-      outcome: z.enum(unappliedOutcomes),
+      outcome: z.enum(unappliedOutcomes).exclude(['bounced']),
       orderId: idIn.optional(),
       note: noteIn(MAX_MONEY_NOTE).optional(),
     })

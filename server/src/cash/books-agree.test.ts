@@ -41,6 +41,12 @@ const moves = {
     `/unapplied/${one(run.unapplied, pick)?.id}/settle`,
     { outcome: 'refunded' },
   ],
+  bounce: (run, [pick]) => [
+    run.owner,
+    `/cheques/${one(run.cheques, pick)?.id}/mark`,
+    { mark: 'bounced' },
+  ],
+  reverseCheque: (run, [pick]) => [run.owner, `/cheques/${one(run.bounced, pick)?.id}/reverse`],
   handOver: (run, [pick]) => [one(run.desks, pick), '/handovers', { countedCash: 1, note: 'Off' }],
 };
 
@@ -74,6 +80,9 @@ async function play(run, [kind, picks], succeeded) {
   succeeded.add(kind);
   if (kind === 'collect') run.payments.push(...body.payments);
   if (kind === 'keep') run.unapplied.push(...body.items);
+  if (kind === 'bounce') run.bounced.push(body);
+  if (kind === 'collect' || kind === 'apply')
+    run.cheques = (await run.owner.ok.get('/cheques')).items;
 }
 
 async function expectBooksToAgree(world, lab, run) {
@@ -126,7 +135,16 @@ test('orders, dues, collections, handovers and revenue agree to the paisa', asyn
     ];
     const orders = await Promise.all(bookings.map((booking) => lab.order(booking)));
     const desks = [lab.owner, lab.frontdesk];
-    const run = { owner: lab.owner, desks, orders, payments: [], unapplied: [], sent: [] };
+    const run = {
+      owner: lab.owner,
+      desks,
+      orders,
+      payments: [],
+      unapplied: [],
+      cheques: [],
+      bounced: [],
+      sent: [],
+    };
     for (const round of plan) await Promise.all(round.map((each) => play(run, each, succeeded)));
     await expectBooksToAgree(world, lab, run);
   });

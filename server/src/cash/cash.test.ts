@@ -187,4 +187,43 @@ describe('money taken, not applied', () => {
       { amount: '1000.00', orders: [{ orderId: b.id }, { orderId: c.id }] },
     ]);
   });
+
+  test.for([
+    { by: 'cheque', isHandedOver: false },
+    { by: 'payment', isHandedOver: false },
+    { by: 'cheque', isHandedOver: true },
+  ])(
+    'as a cheque that bounces, leaves every total when its $by is reversed (handed over: $isHandedOver)',
+    async ({ by, isHandedOver }, { lab, world }) => {
+      const { get, post } = lab.owner.ok;
+      const order = await lab.order({ amount: '450' });
+      const [money] = (
+        await lab.frontdesk.ok.post('/unapplied', collection([[order, 1000]], cheque(1000)))
+      ).items;
+      await settle(lab, money, { outcome: 'applied', orderId: order.id });
+      if (isHandedOver) await post('/handovers', { staffId: lab.frontdesk.id, countedCash: 0 });
+      await lab.frontdesk.ok.post(`/cheques/${money.id}/mark`, { mark: 'bounced' });
+      expect(await collected(lab)).toMatchObject({ cheque: '1000.00', notApplied: '550.00' });
+
+      const [payment] = (await get(`/orders/${order.id}`)).payments;
+      const path = by === 'cheque' ? `/cheques/${money.id}` : `/payments/${payment.id}`;
+      await post(`${path}/reverse`, { reason: 'Bounced' });
+
+      expect(await collected(lab)).toMatchObject({ total: '0.00', notApplied: '0.00' });
+      expect((await get('/dues')).totals.amount).toBe('450.00');
+      expect((await lab.frontdesk.ok.get('/cash')).cheque).toBe('0.00');
+      expect((await get('/handovers')).items).toMatchObject(
+        isHandedOver ? [{ cheque: '1000.00', correctedLater: { cheque: '1000.00' } }] : [],
+      );
+      expect(await readMoneyAttention(world.deps.db, lab.id)).toMatchObject({
+        bouncedCheques: { count: 0 },
+        unapplied: { count: 0 },
+      });
+      expect((await get('/unapplied?status=settled')).items[0].settlements).toMatchObject([
+        { outcome: 'applied', amount: '450.00' },
+        { outcome: 'bounced', amount: '550.00' },
+      ]);
+      expect((await settle(lab, money, { outcome: 'refunded' })).status).toBe(409);
+    },
+  );
 });

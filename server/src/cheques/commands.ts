@@ -10,6 +10,7 @@ import type { Actor } from '../http/actor';
 import { notify, settleNotifications } from '../notifications/notify';
 import { lockBills } from '../payments/entries';
 import { reverse } from '../payments/reverse';
+import { lockUnapplied } from '../payments/unapplied';
 import { toCheque, type ChequeRow } from './register';
 
 function thisCheque(actor: Actor, id: string): SQL | undefined {
@@ -57,9 +58,10 @@ export async function mark(
 /** Reverses every payment that still rests on a bounced cheque. */
 export async function reverseBounced(tx: Tx, actor: Actor, id: string): Promise<Cheque> {
   const where = thisCheque(actor, id);
+  // Its money not applied, its orders, then the cheque: the sequence in which a reversal locks them.
+  await lockUnapplied(tx, actor.labId, id);
   const { orders } = found(await tx.db.select().from(cheques).where(where));
   const orderIds = orders.map((order) => order.orderId);
-  // Orders before the cheque, the sequence in which a single reversal locks them.
   await lockBills(tx, actor.labId, orderIds);
   const cheque = found(await tx.db.select().from(cheques).where(where).for('update'));
   if (cheque.mark !== 'bounced') throw new Refusal('CONFLICT', 'This cheque has not bounced.');

@@ -38,7 +38,8 @@ export async function registerCheques(
         set: {
           amount: sql`${cheques.amount} + excluded.amount`,
           standing: sql`${cheques.standing} + excluded.standing`,
-          orders: sql`${cheques.orders} || excluded.orders`,
+          orders: sql`case when ${cheques.orders} @> excluded.orders then ${cheques.orders}
+            else ${cheques.orders} || excluded.orders end`,
         },
       })
       .returning({ id: cheques.id, mark: cheques.mark });

@@ -95,6 +95,17 @@ async function applyTo(
   return { amount, orderId, receiptNo };
 }
 
+/** Locked before any order or cheque. An applied cheque has the id of the money it came from. */
+export async function lockUnapplied(
+  tx: Tx,
+  labId: string,
+  id: string,
+): Promise<UnappliedRow | undefined> {
+  const thisMoney = and(eq(unappliedMoney.id, id), eq(unappliedMoney.labId, labId));
+  const [money] = await tx.db.select().from(unappliedMoney).where(thisMoney).for('update');
+  return money;
+}
+
 export async function settle(
   tx: Tx,
   owner: Actor,
@@ -102,8 +113,7 @@ export async function settle(
   { outcome, orderId, note }: { outcome: UnappliedOutcome; orderId?: string; note?: string },
 ): Promise<Unapplied> {
   const { labId } = owner;
-  const thisMoney = and(eq(unappliedMoney.id, id), eq(unappliedMoney.labId, labId));
-  const [money] = await tx.db.select().from(unappliedMoney).where(thisMoney).for('update');
+  const money = await lockUnapplied(tx, labId, id);
   if (!money) throw notFound('Money not applied');
   if (money.remaining === ZERO) {
     const [settled] = await withSettlements(tx.db, [money]);
@@ -124,7 +134,7 @@ export async function settle(
     settledOn: dayOf(tx.now),
   });
   const remaining = minus(money.remaining, effect.amount);
-  await tx.db.update(unappliedMoney).set({ remaining }).where(thisMoney);
+  await tx.db.update(unappliedMoney).set({ remaining }).where(eq(unappliedMoney.id, id));
 
   if (remaining === ZERO) {
     await settleNotifications(tx, { labId, kind: 'money_unapplied', targetId: id });

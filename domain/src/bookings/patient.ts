@@ -21,9 +21,11 @@ export function ageAndSex({ patientAge, patientSex }: Omit<Patient, 'patientName
   return `${patientAge} ${patientSex ? sexLabels[patientSex][0] : 'y'}`;
 }
 
-/** `Meera Iyer · 34 F` */
+/** `Meera Iyer · 34 F`, with no line break between the age and the sex. */
 export function patientLine(patient: Patient): string {
-  return [patient.patientName, ageAndSex(patient)].filter(Boolean).join(' · ');
+  return [patient.patientName, ageAndSex(patient).replace(' ', '\u00A0')]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 /** `Meera Iyer · ORD-24081`. Only for what is shown inside the app. */

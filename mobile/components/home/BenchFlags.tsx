@@ -28,7 +28,7 @@ export function BenchFlags({
   if (raised.length === 0 && !booking) return null;
 
   return (
-    <Inline wrap>
+    <Inline wrap style={styles.flags}>
       {raised.map(({ view, icon, words }) => (
         <Touchable
           key={view}
@@ -49,5 +49,6 @@ export function BenchFlags({
 }
 
 const styles = StyleSheet.create({
+  flags: { rowGap: 0 },
   flag: { minHeight: TOUCH, justifyContent: 'center', marginVertical: -space.xs },
 });

@@ -1,5 +1,5 @@
 import { Picker } from '@react-native-picker/picker';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colours, radius, space, TOUCH } from '@/constants/theme';
 import type { Option } from '@/utils/options';
@@ -14,14 +14,24 @@ export interface SelectProps<Value extends string> extends FieldProps {
 
 export function Select<Value extends string>(props: SelectProps<Value>): ReactNode {
   const { options, value, onChange, placeholder = 'Choose…', ...field } = props;
+  const [focused, setFocused] = useState(false);
   return (
     <Field {...field}>
-      <View style={[fieldStyles.box, styles.box, Boolean(field.error) && fieldStyles.invalid]}>
+      <View
+        style={[
+          fieldStyles.box,
+          styles.box,
+          focused && fieldStyles.focused,
+          Boolean(field.error) && fieldStyles.invalid,
+        ]}
+      >
         <Picker<Value | ''>
           accessibilityLabel={field.label}
           prompt={field.label}
           selectedValue={value ?? ''}
           onValueChange={(chosen) => chosen && onChange(chosen)}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
           dropdownIconColor={colours.ink}
           style={[fieldStyles.text, styles.picker]}
           itemStyle={[fieldStyles.text, styles.wheel]}
@@ -47,6 +57,8 @@ const styles = StyleSheet.create({
     borderWidth: 0,
     borderRadius: radius.control,
     backgroundColor: 'transparent',
+    outlineStyle: 'solid',
+    outlineWidth: 0,
   },
   wheel: { height: 132 },
 });

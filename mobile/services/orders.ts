@@ -37,7 +37,3 @@ export const openOrdersResource = (ids: string[]): Resource<Page<Order>> =>
     { query: { ids: ids.join(), limit: ids.length } },
     { topics: ['orders'] },
   );
-
-/** `Meera Iyer · ORD-24081` */
-export const subjectOf = (order: Pick<OrderSummary, 'id' | 'patientName'>): string =>
-  `${order.patientName} · ${order.id}`;

@@ -64,6 +64,36 @@ test('a panic value is followed from entry to closure', async ({ lab, phoneOf })
     ]);
 });
 
+test('a call begun offline stays with its value when a colleague raises another alert', async ({
+  lab,
+  phoneOf,
+}) => {
+  const { id } = await lab.order({ tests: [glucose, electrolytes] }, 'processing');
+  const page = await phoneOf(lab.technician, `orders/${id}/results`);
+  await field(page, 'Glucose').fill('32');
+  await page.context().setOffline(true);
+  await page.keyboard.press('Enter');
+  await button(page, 'Log who was told').click();
+  await button(page, 'Log outcome').click();
+  await page.getByRole('radio', { name: 'Informed' }).click();
+  await field(page, 'Who was informed').fill('Dr Menon');
+
+  const alerts = async () => (await lab.owner.ok.get(`/orders/${id}`)).alerts;
+  const results = [{ paramKey: 'sodium', value: '171' }];
+  await lab.owner.ok.post(`/orders/${id}/results`, { results });
+  const refreshed = page.waitForResponse(`**/orders/${id}`);
+  await page.context().setOffline(false);
+  await refreshed;
+  await expect.poll(alerts).toHaveLength(2);
+  await button(page, 'Close alert').click();
+
+  await expect(shown(page, 'Alert closed · Informed')).toBeVisible();
+  await expect.poll(alerts).toMatchObject([
+    { paramKey: 'sodium', outcome: null },
+    { paramKey: 'glucose', calls: [{ whom: 'Dr Menon' }] },
+  ]);
+});
+
 test('two technicians who differ both see both values', async ({ lab, phoneOf }) => {
   const { id } = await lab.order({}, 'processing');
   const arun = await phoneOf(lab.technician, `orders/${id}/results`);
@@ -141,6 +171,8 @@ test('signs, chips, hints, bad numbers and tests not performed', async ({ lab, p
   await page.keyboard.type('5');
   await expect(shown(page, 'Protein needs a value')).toBeVisible();
   await page.getByRole('radio', { name: 'Trace' }).click();
+  await button(page, 'Next value').click();
+  await expect(field(page, 'Glucose')).toBeFocused();
 
   await field(page, 'Glucose').fill('180');
   await expect(rowOf(page, 'Glucose')).toContainText(/Was 70 on.*A large change/);

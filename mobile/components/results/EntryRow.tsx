@@ -36,8 +36,19 @@ export const EntryRow = memo(function EntryRow({
   ...setting
 }: Props): ReactNode {
   const { param, result, sheet, cursor, place, isLocked } = setting;
-  const { text, note, read, problem, isPanic, valueRef, noteRef, commit, advance } =
-    useRowEntry(setting);
+  const {
+    text,
+    note,
+    read,
+    problem,
+    isPanic,
+    cardRef,
+    valueRef,
+    noteRef,
+    commit,
+    advance,
+    choose,
+  } = useRowEntry(setting);
   const value = read?.value ?? null;
   const hint = hintFor(param, value, previous);
   const limits = limitsText(param);
@@ -54,14 +65,13 @@ export const EntryRow = memo(function EntryRow({
 
   useAnnouncement(problem ?? (isPanic && `${param.name} is a panic value`));
 
-  function choose(option: string): void {
-    if (option === text) return;
-    sheet.type(param.key, { value: option });
-    void sheet.save();
-  }
-
   return (
-    <Card variant={isPanic ? 'panic' : 'plain'} label={`${param.name} result`}>
+    <Card
+      ref={cardRef}
+      style={selfContained}
+      variant={isPanic ? 'panic' : 'plain'}
+      label={`${param.name} result`}
+    >
       <Inline>
         <Inline wrap gap="xs" style={styles.lead}>
           <Stack gap="none" style={styles.names}>
@@ -100,6 +110,7 @@ export const EntryRow = memo(function EntryRow({
           multiline
           onNext={undefined}
           maxLength={MAX_TEXT_VALUE}
+          suffix={param.unit || undefined}
         />
       )}
       {param.kind === 'choice' && (
@@ -149,6 +160,9 @@ export const EntryRow = memo(function EntryRow({
     </Card>
   );
 });
+
+// Keeps a browser from laying out and painting the whole sheet at each keystroke.
+const selfContained = Platform.select<object>({ web: { contain: 'content' } });
 
 const styles = StyleSheet.create({
   lead: { flex: 1 },

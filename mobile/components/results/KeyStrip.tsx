@@ -20,12 +20,6 @@ const keepsFocus: object = {
 
 /** The keys that number pads leave out. It sits in the footer, which rides on the keyboard. */
 export function KeyStrip({ cursor }: { cursor: Cursor }): ReactNode {
-  function next(): void {
-    const stop = cursor.current();
-    if (stop) stop.advance();
-    else cursor.moveOn(-1);
-  }
-
   return (
     <View style={styles.strip} {...keepsFocus}>
       <View style={[column, styles.keys]}>
@@ -44,7 +38,7 @@ export function KeyStrip({ cursor }: { cursor: Cursor }): ReactNode {
           aria-label="Next value"
           tabIndex={-1}
           style={[styles.key, styles.next]}
-          onPress={next}
+          onPress={cursor.next}
         >
           <Text variant="title">Next</Text>
           <Icon name="arrow-down" size={18} colour="ink" />

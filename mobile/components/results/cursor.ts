@@ -14,12 +14,22 @@ export interface Cursor {
   join(place: number, stop: Stop): () => void;
   arriveAt(place: number): void;
   current(): Stop | undefined;
+  /** What the Next key does. */
+  next(): void;
   moveOn(from: number): void;
 }
 
 export function createCursor(): Cursor {
   const stops = new Map<number, Stop>();
   let at = -1;
+
+  function moveOn(from: number): void {
+    const next = stops.get(Math.min(...[...stops.keys()].filter((place) => place > from)));
+    if (next) return next.focus();
+    at = -1;
+    Keyboard.dismiss();
+  }
+
   return {
     join(place, stop) {
       stops.set(place, stop);
@@ -27,12 +37,8 @@ export function createCursor(): Cursor {
     },
     arriveAt: (place) => void (at = place),
     current: () => stops.get(at),
-    moveOn(from) {
-      const next = stops.get(Math.min(...[...stops.keys()].filter((place) => place > from)));
-      if (next) return next.focus();
-      at = -1;
-      Keyboard.dismiss();
-    },
+    next: () => (stops.has(at) ? stops.get(at)!.advance() : moveOn(at)),
+    moveOn,
   };
 }
 

@@ -1,10 +1,11 @@
-import { useEffect, useRef, useState, type RefObject } from 'react';
-import { Keyboard, type TextInput } from 'react-native';
+import { use, useEffect, useRef, useState, type RefObject } from 'react';
+import { Keyboard, type TextInput, type View } from 'react-native';
 import { useStore } from 'zustand';
 import type { Param } from '@vialdesk/domain/contracts/lab-tests';
 import type { Result } from '@vialdesk/domain/contracts/order-parts';
 import { needsNote } from '@vialdesk/domain/results/rows';
 import { readValue, type Flagged } from '@vialdesk/domain/results/values';
+import { ShowInForm } from '@/components/ui/FormScroll';
 import { useDevice } from '@/contexts/DeviceContext';
 import { useDebounced } from '@/hooks/useDebounced';
 import { valueProblem, type ResultSheet } from '@/services/resultSheet';
@@ -27,10 +28,12 @@ interface RowEntry {
   problem: string | undefined;
   /** A panic value that the typing has come to rest on, not one that it is passing through. */
   isPanic: boolean;
+  cardRef: RefObject<View | null>;
   valueRef: RefObject<TextInput | null>;
   noteRef: RefObject<TextInput | null>;
   commit(): void;
   advance(): void;
+  choose(option: string): void;
 }
 
 const REST_MS = 900;
@@ -45,6 +48,8 @@ export function useRowEntry({
 }: RowSetting): RowEntry {
   const { vibrate } = useDevice();
   const typed = useStore(sheet.typed, (rows) => rows.get(param.key));
+  const show = use(ShowInForm);
+  const cardRef = useRef<View>(null);
   const valueRef = useRef<TextInput>(null);
   const noteRef = useRef<TextInput>(null);
   const [noteRequests, setNoteRequests] = useState(0);
@@ -75,6 +80,14 @@ export function useRowEntry({
     else cursor.moveOn(place);
   }
 
+  function choose(option: string): void {
+    Keyboard.dismiss();
+    cursor.arriveAt(place);
+    if (option === text) return;
+    sheet.type(param.key, { value: option });
+    void sheet.save();
+  }
+
   useEffect(() => {
     if (noteRequests > 0) noteRef.current?.focus();
   }, [noteRequests]);
@@ -91,8 +104,9 @@ export function useRowEntry({
       advance,
       focus() {
         cursor.arriveAt(place);
-        if (valueRef.current) valueRef.current.focus();
-        else Keyboard.dismiss();
+        if (valueRef.current) return valueRef.current.focus();
+        Keyboard.dismiss();
+        show(cardRef.current);
       },
       toggle(sign) {
         if (param.kind !== 'numeric' || noteRef.current?.isFocused()) return;
@@ -103,5 +117,17 @@ export function useRowEntry({
   });
 
   const problem = typed?.problem && (valueProblem(param, typed.value) ?? typed.problem);
-  return { text, note, read, problem, isPanic, valueRef, noteRef, commit, advance };
+  return {
+    text,
+    note,
+    read,
+    problem,
+    isPanic,
+    cardRef,
+    valueRef,
+    noteRef,
+    commit,
+    advance,
+    choose,
+  };
 }

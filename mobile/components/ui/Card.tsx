@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { colours, radius, shadows, space } from '@/constants/theme';
 import { Touchable } from './Touchable';
@@ -8,6 +8,7 @@ interface Props extends ViewProps {
   /** Makes the whole card one button, so it must hold no other control. */
   onPress?: () => unknown;
   label?: string;
+  ref?: Ref<View>;
 }
 
 export function Card({ variant = 'plain', onPress, label, style, ...rest }: Props): ReactNode {

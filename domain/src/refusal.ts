@@ -22,7 +22,7 @@ export const refusalStatus = {
   UNAVAILABLE: 503,
 } as const;
 
-export type RefusalCode = keyof typeof refusalStatus;
+type RefusalCode = keyof typeof refusalStatus;
 
 export const errorBodySchema = z
   .object({
@@ -36,7 +36,7 @@ export const errorBodySchema = z
   .meta({ id: 'Error' });
 
 export type ErrorBody = z.infer<typeof errorBodySchema>;
-export type RefusalDetails = Omit<ErrorBody['error'], 'code' | 'message'>;
+type RefusalDetails = Omit<ErrorBody['error'], 'code' | 'message'>;
 
 /** A rule's "no". Its message is written for the person who asked. */
 export class Refusal extends Error {

@@ -2,7 +2,7 @@ import { createContext } from 'react';
 import type { Nav } from '@/types/navigation';
 
 /** Where a screen is being shown. */
-export interface Place {
+interface Place {
   title: string;
   isTab: boolean;
   /** A list in its own pane on a wide screen. */

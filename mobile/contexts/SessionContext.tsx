@@ -13,7 +13,7 @@ interface Handed {
   push: PushChannel;
 }
 
-export type Session = Omit<SessionState, 'workspace'> &
+type Session = Omit<SessionState, 'workspace'> &
   Pick<Backend, 'signInWithPassword' | 'signInWithCode' | 'signOut'>;
 
 const SessionContext = createContext<(Handed & SessionState) | null>(null);

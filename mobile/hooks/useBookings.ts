@@ -14,7 +14,7 @@ export function useBooking(id: string): Loaded<Booking> {
   return useResource(bookingResource(id));
 }
 
-export interface Standing {
+interface Standing {
   status: BookingStatus;
   isUnsent: boolean;
 }

@@ -8,7 +8,7 @@ import { receiptResource } from '@/services/payments';
 import { useClock } from './useClock';
 import { useEnqueue } from './useOutbox';
 
-export type Collect = (
+type Collect = (
   dues: readonly ShownDue[],
   tenders: Tender[],
 ) => Promise<

@@ -5,7 +5,7 @@ import { useBackend, useMe, useWorkspace } from '@/contexts/SessionContext';
 import type { Outcome } from '@/services/outbox/actions';
 import { isPending, recordsOf, type Draft, type Item } from '@/services/outbox/item';
 
-export type Enqueue = <D extends Draft>(
+type Enqueue = <D extends Draft>(
   draft: D,
   /** Without waiting, it resolves once the item is stored, and a refusal goes to the sync tray. */
   options?: { wait?: boolean },

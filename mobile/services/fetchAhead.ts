@@ -17,7 +17,7 @@ import { asCallError } from './http/errors';
 import { openOrdersResource, orderResource, ordersResource } from './orders';
 
 /** Keeps what a role works from on the phone, so that it opens offline without having been seen. */
-export interface FetchAhead {
+interface FetchAhead {
   /** Fetches what is missing or has changed. Never rejects. */
   catchUp(now: Date): Promise<void>;
   stop(): void;

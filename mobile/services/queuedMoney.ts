@@ -10,7 +10,7 @@ import { balanceOf, type Billed } from '@vialdesk/domain/payments/limits';
 import { methods, totalOf, totalsByMethod } from '@vialdesk/domain/payments/methods';
 import { isMoney, isPending, recordsOf, type Item } from './outbox/item';
 
-export type QueuedLine = Line & { item: Item };
+type QueuedLine = Line & { item: Item };
 
 /** The form queues amounts that it has already read, so they are clean. */
 function collectedBy(item: Item<'collection' | 'unapplied'>): Collected {

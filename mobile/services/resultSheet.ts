@@ -13,7 +13,7 @@ import { tryRule } from './queuedWork';
 import { createTurns } from './timing';
 
 /** What has been typed on a row and is not in the outbox yet. */
-export interface Typed {
+interface Typed {
   value?: string;
   ackNote?: string;
   notPerformed?: string;

@@ -9,7 +9,7 @@ export type Written<T> = { ok: true; answer: T } | { ok: false; error: CallError
 
 type Options = Pick<CallOptions, 'file' | 'onProgress'> & { refreshes: readonly Topic[] };
 
-export type Writer = <E extends Endpoint>(
+type Writer = <E extends Endpoint>(
   endpoint: E,
   input: Sent<E>,
   options: Options,

@@ -44,8 +44,6 @@ export interface DatePickerProps {
   label: string;
   value: Day | null;
   onChange(day: Day): void;
-  min?: Day;
-  max?: Day;
   /** How the closed control looks. */
   children: ReactNode;
 }

@@ -36,7 +36,7 @@ import type { Deps } from './deps';
 import type { Api } from './http/api';
 import { clearOldAnswers } from './http/idempotency';
 
-export type Routes = (api: Api, deps: Deps) => void;
+type Routes = (api: Api, deps: Deps) => void;
 
 /** Safe to run on several servers at once. */
 export type Sweep = (deps: Deps) => Promise<void>;

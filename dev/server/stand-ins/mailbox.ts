@@ -2,10 +2,10 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { MailSender, Sms, SmsSender } from '@vialdesk/server/mail/senders';
 import type { SentCode } from '../../controls';
 
-export type Message = Sms & { subject?: string };
+type Message = Sms & { subject?: string };
 
 /** Keeps mail and SMS in memory instead of sending them. */
-export interface Mailbox extends MailSender, SmsSender {
+interface Mailbox extends MailSender, SmsSender {
   messages: Message[];
   send(message: Message): Promise<void>;
 }

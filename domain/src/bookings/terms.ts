@@ -1,5 +1,5 @@
 export const bookingTypes = ['home', 'center'] as const;
-export type BookingType = (typeof bookingTypes)[number];
+type BookingType = (typeof bookingTypes)[number];
 
 export const bookingTypeLabels: Record<BookingType, string> = {
   home: 'Home collection',

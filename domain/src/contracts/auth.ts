@@ -7,7 +7,7 @@ import { idParams, readWith, textIn } from './fields';
 
 export const CODE_DIGITS = 6;
 export const CODE_MINUTES = 5;
-export const MAX_PASSWORD = 200;
+const MAX_PASSWORD = 200;
 
 export const NOT_STAFF_MESSAGE = 'This account is not linked to a center.';
 export const DEACTIVATED_MESSAGE = "This account has been deactivated. Ask your lab's owner.";

@@ -12,7 +12,6 @@ const takingsSchema = byMethodSchema.extend({
 export type Takings = z.infer<typeof takingsSchema>;
 
 const personsTakingsSchema = takingsSchema.extend({ staffId: z.string(), staffName: z.string() });
-export type PersonsTakings = z.infer<typeof personsTakingsSchema>;
 
 const daysTakingsSchema = personsTakingsSchema.extend({ date: dayOut });
 export type DaysTakings = z.infer<typeof daysTakingsSchema>;

@@ -25,7 +25,6 @@ export const MAX_MONEY_NOTE = 300;
 export const reasonBody = z.object({ reason: textIn(MAX_MONEY_NOTE, 'Give a reason.') });
 
 export const tallySchema = z.object({ count: z.number().int(), amount: amountOut });
-export type Tally = z.infer<typeof tallySchema>;
 
 export const byMethodSchema = z.object({
   cash: amountOut,

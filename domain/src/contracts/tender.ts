@@ -10,8 +10,8 @@ export const paymentAmountIn = amountIn.refine(
   'The amount must be more than zero.',
 );
 
-export const MAX_REFERENCE = 64;
-export const MAX_CHEQUE_NO = 20;
+const MAX_REFERENCE = 64;
+const MAX_CHEQUE_NO = 20;
 
 export const tenderFields = z.object({
   method: z.enum(methods, 'Choose cash, upi, card or cheque.'),

@@ -1,7 +1,7 @@
 import { alreadyHandled, invalid, Refusal } from '../refusal';
 
 export const disposalCategories = ['biohazard', 'expired_reagent', 'damaged_inventory'] as const;
-export type DisposalCategory = (typeof disposalCategories)[number];
+type DisposalCategory = (typeof disposalCategories)[number];
 
 export const disposalCategoryLabels: Record<DisposalCategory, string> = {
   biohazard: 'Biohazard',
@@ -10,7 +10,7 @@ export const disposalCategoryLabels: Record<DisposalCategory, string> = {
 };
 
 export const disposalDecisions = ['approved', 'rejected'] as const;
-export type DisposalDecision = (typeof disposalDecisions)[number];
+type DisposalDecision = (typeof disposalDecisions)[number];
 
 export const disposalStatuses = ['pending', ...disposalDecisions] as const;
 export type DisposalStatus = (typeof disposalStatuses)[number];
@@ -30,7 +30,7 @@ export const disposalLimits = {
   quantity: 1_000_000,
 } as const;
 
-export const MAX_PHOTOS = 20;
+const MAX_PHOTOS = 20;
 export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
 export const PHOTO_TOO_LARGE = 'This photo is larger than 10 MB. Choose a smaller one.';
 

@@ -6,7 +6,7 @@ export type Amount = string;
 
 export const ZERO: Amount = '0.00';
 /** The most that one booking, payment or payout may be. */
-export const MAX_AMOUNT: Amount = '999999999.99';
+const MAX_AMOUNT: Amount = '999999999.99';
 
 /** Rounds half-up to the paisa. Rounding before printing keeps `-0.00` out. */
 export function toAmount(value: Big.BigSource): Amount {

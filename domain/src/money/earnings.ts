@@ -2,7 +2,7 @@ import Big from 'big.js';
 import { minus, sumOf, toAmount, ZERO, type Amount } from './amount';
 
 /** How an order's price divides between the network, the tax on its fee, and the lab. */
-export interface Earnings {
+interface Earnings {
   gross: Amount;
   commission: Amount;
   taxable: Amount;
@@ -19,7 +19,7 @@ export interface LabTerms {
 }
 
 export const entryKinds = ['order', 'cancellation'] as const;
-export type EntryKind = (typeof entryKinds)[number];
+type EntryKind = (typeof entryKinds)[number];
 
 export const entryKindLabels: Record<EntryKind, string> = {
   order: 'Order',

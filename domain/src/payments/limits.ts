@@ -60,7 +60,7 @@ export const paymentStatusLabels = {
   paid: 'Paid',
   cancelled: 'Cancelled',
 } as const;
-export type PaymentStatus = keyof typeof paymentStatusLabels;
+type PaymentStatus = keyof typeof paymentStatusLabels;
 
 export function paymentStatusOf(order: Billed): PaymentStatus {
   if (order.cancelledAt) return 'cancelled';

@@ -1,6 +1,6 @@
 import type { Amount } from '../money/amount';
 
-export interface UpiRequest {
+interface UpiRequest {
   upiId: string;
   payeeName: string;
   amount: Amount;

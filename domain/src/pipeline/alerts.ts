@@ -61,7 +61,7 @@ export function withBreachResolved(order: Order, at: string): Order {
   return open ? withAlert(order, { ...open, resolvedAt: at }) : order;
 }
 
-export interface Panic {
+interface Panic {
   paramKey: string;
   param: Param;
   value: string;

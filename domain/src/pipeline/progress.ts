@@ -1,10 +1,10 @@
 import type { OrderSummary } from '../contracts/orders';
 import { stepLabels, type SampleStatus, type Stage, type Step } from './terms';
 
-export const positions = ['awaiting', 'received', 'verified', 'processing', 'qc', 'done'] as const;
-export type Position = (typeof positions)[number];
+const positions = ['awaiting', 'received', 'verified', 'processing', 'qc', 'done'] as const;
+type Position = (typeof positions)[number];
 
-export const positionLabels: Record<Position, string> = {
+const positionLabels: Record<Position, string> = {
   awaiting: 'Awaiting sample',
   received: 'Sample received',
   verified: 'Quality passed',
@@ -69,7 +69,7 @@ export function nextAction(order: Progress): NextAction | null {
   return needsNewReport(order) ? { action: 'report', label: 'Replace report' } : null;
 }
 
-export interface TrackerStop {
+interface TrackerStop {
   label: string;
   state: 'done' | 'current' | 'ahead';
 }

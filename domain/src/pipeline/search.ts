@@ -6,7 +6,7 @@ export const MIN_SEARCH = 3;
  * The form in which names are compared: without case, Latin accents, apostrophes or joiners, and
  * with the punctuation between words as one space.
  */
-export function foldName(text: string): string {
+function foldName(text: string): string {
   return plainTyping(text)
     .normalize('NFD')
     .toLowerCase()
@@ -15,7 +15,7 @@ export function foldName(text: string): string {
     .trim();
 }
 
-export interface SearchTerm {
+interface SearchTerm {
   /** To be found within an order's `searchText`. Empty when nothing can match. */
   text: string;
   /** The order that the term names in full, by its ID or a tube's barcode. */

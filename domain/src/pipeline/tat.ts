@@ -8,7 +8,7 @@ export function tatDueFor(receivedAt: string, tests: TestRef[]): string {
   return addHours(receivedAt, Math.max(...tests.map((test) => test.tatHours))).toISOString();
 }
 
-export interface Tat {
+interface Tat {
   /** `warning` is the last quarter of the time. `met` and `missed` are for finished orders. */
   state: 'running' | 'warning' | 'late' | 'met' | 'missed';
   label: string;

@@ -17,7 +17,7 @@ export const reportSourceLabels: Record<ReportSource, string> = {
 };
 
 /** What an order says of its newest report. A withdrawn report leaves no `reportKey`. */
-export interface ReportHolder {
+interface ReportHolder {
   reportKey: string | null;
   reportStatus: string | null;
 }

@@ -19,7 +19,7 @@ export function criticalText({ critLow, critHigh }: Param): string {
 }
 
 /** Shares of a bar's width, from 0 to 1. */
-export interface RangeBar {
+interface RangeBar {
   from: number;
   to: number;
   /** Where the value falls. */

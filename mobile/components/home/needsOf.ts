@@ -6,7 +6,7 @@ import type { IconName } from '@/components/ui/Icon';
 import type { Destination } from '@/types/navigation';
 import { counted } from '@/utils/words';
 
-export interface Need {
+interface Need {
   count: number;
   icon: IconName;
   title: string;

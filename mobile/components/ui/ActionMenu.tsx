@@ -15,12 +15,7 @@ export interface MenuItem extends Action {
   danger?: boolean;
 }
 
-interface Props {
-  items: readonly MenuItem[];
-  label?: string;
-}
-
-export function ActionMenu({ items, label = 'More actions' }: Props): ReactNode {
+export function ActionMenu({ items }: { items: readonly MenuItem[] }): ReactNode {
   const [open, setOpen] = useState(false);
   const chosen = useRef<MenuItem>(null);
 
@@ -39,7 +34,7 @@ export function ActionMenu({ items, label = 'More actions' }: Props): ReactNode 
   if (items.length === 0) return null;
   return (
     <>
-      <IconButton icon="ellipsis-horizontal" label={label} onPress={() => setOpen(true)} />
+      <IconButton icon="ellipsis-horizontal" label="More actions" onPress={() => setOpen(true)} />
       <Overlay
         low
         label="Actions"

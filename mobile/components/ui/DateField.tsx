@@ -10,21 +10,13 @@ import { Text } from './Text';
 export interface DateFieldProps extends FieldProps {
   value: Day | null | undefined;
   onChange(day: Day): void;
-  min?: Day;
-  max?: Day;
 }
 
-export function DateField({ value, onChange, min, max, ...field }: DateFieldProps): ReactNode {
+export function DateField({ value, onChange, ...field }: DateFieldProps): ReactNode {
   const device = useDevice();
   return (
     <Field {...field}>
-      <device.DateField
-        label={field.label}
-        value={value || null}
-        onChange={onChange}
-        min={min}
-        max={max}
-      >
+      <device.DateField label={field.label} value={value || null} onChange={onChange}>
         <View style={[fieldStyles.box, styles.face, Boolean(field.error) && fieldStyles.invalid]}>
           <Icon name="calendar-outline" size={18} />
           <Text colour={value ? 'ink' : 'inkSoft'}>{value ? formatDay(value) : 'Choose…'}</Text>

@@ -12,24 +12,21 @@ interface Range {
 interface Props {
   value: Range;
   onChange(range: Range): void;
-  max?: Day;
 }
 
 /** Moving one end past the other takes the other along, so the range is never backwards. */
-export function DateRangeField({ value: { from, to }, onChange, max }: Props): ReactNode {
+export function DateRangeField({ value: { from, to }, onChange }: Props): ReactNode {
   return (
     <Inline align="flex-start">
       <DateField
         label="From"
         value={from}
-        max={max}
         onChange={(day) => onChange({ from: day, to: day > to ? day : to })}
         style={styles.end}
       />
       <DateField
         label="To"
         value={to}
-        max={max}
         onChange={(day) => onChange({ from: day < from ? day : from, to: day })}
         style={styles.end}
       />

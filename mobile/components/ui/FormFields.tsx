@@ -53,20 +53,26 @@ export function FormAmount<Values extends FieldValues, Parsed>(
   return <AmountField {...useTextBinding(props)} />;
 }
 
+/** The value, its setter and its error, for a field that is picked from rather than typed in. */
+function usePickBinding<Values extends FieldValues, Parsed>(
+  control: Control<Values, unknown, Parsed>,
+  name: FieldPath<Values>,
+  error: string | null | undefined,
+): Pick<SelectProps<string>, 'value' | 'onChange' | 'error'> {
+  const { field, fieldState } = useController({ control, name });
+  return {
+    value: field.value,
+    onChange: field.onChange,
+    error: error ?? fieldState.error?.message,
+  };
+}
+
 export function FormSelect<Values extends FieldValues, Parsed>({
   control,
   name,
   ...rest
 }: Bound<SelectProps<string>, Values, Parsed>): ReactNode {
-  const { field, fieldState } = useController({ control, name });
-  return (
-    <Select
-      {...rest}
-      value={field.value}
-      onChange={field.onChange}
-      error={rest.error ?? fieldState.error?.message}
-    />
-  );
+  return <Select {...rest} {...usePickBinding(control, name, rest.error)} />;
 }
 
 export function FormChoices<Values extends FieldValues, Parsed>({
@@ -74,15 +80,7 @@ export function FormChoices<Values extends FieldValues, Parsed>({
   name,
   ...rest
 }: Bound<ChoicesProps<string>, Values, Parsed>): ReactNode {
-  const { field, fieldState } = useController({ control, name });
-  return (
-    <Choices
-      {...rest}
-      value={field.value}
-      onChange={field.onChange}
-      error={rest.error ?? fieldState.error?.message}
-    />
-  );
+  return <Choices {...rest} {...usePickBinding(control, name, rest.error)} />;
 }
 
 export function FormDate<Values extends FieldValues, Parsed>({
@@ -90,15 +88,7 @@ export function FormDate<Values extends FieldValues, Parsed>({
   name,
   ...rest
 }: Bound<DateFieldProps, Values, Parsed>): ReactNode {
-  const { field, fieldState } = useController({ control, name });
-  return (
-    <DateField
-      {...rest}
-      value={field.value}
-      onChange={field.onChange}
-      error={rest.error ?? fieldState.error?.message}
-    />
-  );
+  return <DateField {...rest} {...usePickBinding(control, name, rest.error)} />;
 }
 
 export function FormCheckbox<Values extends FieldValues, Parsed>({

@@ -9,23 +9,16 @@ import { Touchable } from './Touchable';
 interface Props extends Action {
   icon: IconName;
   colour?: Colour;
-  disabled?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, colour = 'ink', disabled }: Props): ReactNode {
+export function IconButton({ icon, label, onPress, colour = 'ink' }: Props): ReactNode {
   const [busy, run] = useBusy(onPress);
   return (
-    <Touchable
-      aria-label={label}
-      aria-busy={busy}
-      disabled={disabled}
-      onPress={run}
-      style={styles.button}
-    >
+    <Touchable aria-label={label} aria-busy={busy} onPress={run} style={styles.button}>
       {busy ? (
         <ActivityIndicator aria-hidden color={colours[colour]} />
       ) : (
-        <Icon name={icon} size={22} colour={disabled ? 'track' : colour} />
+        <Icon name={icon} size={22} colour={colour} />
       )}
     </Touchable>
   );

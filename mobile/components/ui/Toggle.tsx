@@ -6,31 +6,27 @@ import { Text } from './Text';
 
 interface Props {
   label: string;
-  hint?: string;
   value: boolean;
-  disabled?: boolean;
   onChange(value: boolean): void;
 }
 
 /** The browser's switch takes the colour of its thumb when on from a prop of its own. */
 const thumb = { thumbColor: colours.surface, activeThumbColor: colours.surface };
 
-export function Toggle({ label, hint, value, disabled, onChange }: Props): ReactNode {
+export function Toggle({ label, value, onChange }: Props): ReactNode {
   return (
     <Inline gap="md">
       <Pressable
         accessible={false}
         tabIndex={-1}
-        onPress={() => !disabled && onChange(!value)}
+        onPress={() => onChange(!value)}
         style={styles.words}
       >
         <Text variant="title">{label}</Text>
-        {hint ? <Text variant="caption">{hint}</Text> : null}
       </Pressable>
       <Switch
         aria-label={label}
         value={value}
-        disabled={disabled}
         onValueChange={onChange}
         trackColor={{ false: colours.fieldEdge, true: colours.brandEdge }}
         ios_backgroundColor={colours.fieldEdge}

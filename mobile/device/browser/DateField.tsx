@@ -4,14 +4,7 @@ import { colours, fonts, radius, space } from '@/constants/theme';
 import type { DatePickerProps } from '@/types/device';
 
 /** The browser's date input lies unseen over the field, and shows itself while it has the focus. */
-export function DateField({
-  label,
-  value,
-  onChange,
-  min,
-  max,
-  children,
-}: DatePickerProps): ReactNode {
+export function DateField({ label, value, onChange, children }: DatePickerProps): ReactNode {
   // A year that is being typed passes through 0002 and 0020, which must not be reported.
   const [typing, setTyping] = useState<string | null>(null);
 
@@ -22,8 +15,8 @@ export function DateField({
         type="date"
         aria-label={label}
         value={typing ?? value ?? ''}
-        min={min ?? '2000-01-01'}
-        max={max ?? '2099-12-31'}
+        min="2000-01-01"
+        max="2099-12-31"
         onFocus={() => setTyping(value ?? '')}
         onBlur={() => setTyping(null)}
         onClick={(event) => event.currentTarget.showPicker?.()}

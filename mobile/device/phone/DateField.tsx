@@ -1,7 +1,5 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { formatDay, fromLocalDate, toLocalDate } from '@vialdesk/domain/calendar';
-import { endOfDay } from 'date-fns/endOfDay';
-import { startOfDay } from 'date-fns/startOfDay';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
 import { Dialog } from '@/components/ui/Dialog';
@@ -10,19 +8,8 @@ import { colours } from '@/constants/theme';
 import type { DatePickerProps } from '@/types/device';
 
 /** Android has a calendar dialog of its own. iOS has only the calendar, so it goes in ours. */
-export function DateField({
-  label,
-  value,
-  onChange,
-  min,
-  max,
-  children,
-}: DatePickerProps): ReactNode {
+export function DateField({ label, value, onChange, children }: DatePickerProps): ReactNode {
   const [draft, setDraft] = useState<Date | null>(null);
-  const limits = {
-    minimumDate: min ? startOfDay(toLocalDate(min)) : undefined,
-    maximumDate: max ? endOfDay(toLocalDate(max)) : undefined,
-  };
 
   function choose(date: Date): void {
     setDraft(null);
@@ -37,7 +24,6 @@ export function DateField({
       mode: 'date',
       value: start,
       onValueChange: (_, date) => choose(date),
-      ...limits,
     });
   }
 
@@ -64,7 +50,6 @@ export function DateField({
             value={draft}
             onValueChange={(_, date) => setDraft(date)}
             style={styles.calendar}
-            {...limits}
           />
         </Dialog>
       )}

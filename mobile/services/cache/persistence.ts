@@ -6,7 +6,7 @@ import { createTurns } from '../timing';
 import type { Pages } from './cache';
 import type { ResourceKey, Snapshot } from './resource';
 
-export interface StoredLists {
+interface StoredLists {
   /** The highest stamp on the answers that were restored. */
   lastStamp: number;
   stop(): void;

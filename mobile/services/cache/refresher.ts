@@ -3,7 +3,7 @@ import type { Change } from '@vialdesk/domain/contracts/live';
 import { isAffected, type ResourceKey } from './resource';
 
 /** Fetches again what is on screen and affected, and marks the rest stale. */
-export interface Refresher {
+interface Refresher {
   now(changes: Change[]): Promise<void>;
   /** Gathers a burst of changes into one round of requests. */
   soon(changes: Change[]): void;

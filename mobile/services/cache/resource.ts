@@ -18,7 +18,7 @@ export interface Traits extends Scope {
 /** It says all that the cache needs to know, so an answer read from storage needs nothing else. */
 export type ResourceKey = readonly [path: string, input: object, traits: Traits];
 
-export interface Filling {
+interface Filling {
   key: ResourceKey;
   value: unknown;
 }

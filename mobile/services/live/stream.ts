@@ -12,7 +12,7 @@ import { parseJson } from '../storage';
 import type { Surroundings } from '../surroundings';
 import { backOffMs, createWatchdog, type Watchdog } from '../timing';
 
-export interface LiveStream {
+interface LiveStream {
   isOpen(): boolean;
   reconnect(): void;
   stop(): void;

@@ -7,7 +7,7 @@ import type { Surroundings } from '../surroundings';
 import { createTurns } from '../timing';
 
 /** What lets the app open signed in, with no connection. */
-export interface Vault {
+interface Vault {
   read(): Promise<{ tokens: Tokens; me: Me } | null>;
   saveTokens(staffId: string, tokens: Tokens): Promise<void>;
   /** The tokens that a copy of this tab has renewed since this one stored its own. */

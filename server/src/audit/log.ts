@@ -14,7 +14,7 @@ export interface Editor {
   labId: string;
 }
 
-export type Difference = Pick<AuditEntry, 'field' | 'before' | 'after'>;
+type Difference = Pick<AuditEntry, 'field' | 'before' | 'after'>;
 
 export function differences<F extends AuditField>(
   fields: readonly F[],

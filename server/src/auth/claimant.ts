@@ -5,7 +5,7 @@ import { accounts, identifiers } from '../db/tables/accounts';
 import type { Deps } from '../deps';
 
 /** Who somebody says they are. */
-export interface Claimant {
+interface Claimant {
   /** The account's id, or a stand-in that lets an unknown identifier take the very same steps. */
   subject: string;
   known: boolean;

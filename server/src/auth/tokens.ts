@@ -11,7 +11,7 @@ const ACCESS_MINUTES = 15;
 type Audience = 'access' | 'refresh';
 type AccessClaims = { sid: string; exp: number };
 /** `parent` is the id of the refresh token that this one was issued in exchange for. */
-export type RefreshClaims = { sid: string; jti: string; parent: string };
+type RefreshClaims = { sid: string; jti: string; parent: string };
 
 function sign({ settings }: Deps, audience: Audience, claims: JWTPayload): Promise<string> {
   return new SignJWT({ ...claims, aud: audience, jti: randomUUID() })

@@ -10,7 +10,7 @@ import { handovers } from '../db/tables/cash';
 import type { Actor } from '../http/actor';
 import { readCursor, toPage } from '../http/paging';
 
-export type HandoverRow = typeof handovers.$inferSelect;
+type HandoverRow = typeof handovers.$inferSelect;
 
 const cursorKey = z.tuple([z.boolean(), instantIn, idIn]);
 

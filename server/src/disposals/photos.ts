@@ -9,7 +9,7 @@ import { withStagedFile, type StagedFile } from '../media/staging';
 import { cleanPhoto } from './clean-photo';
 import { findDisposal, lockDisposal } from './queries';
 
-export interface NewPhoto {
+interface NewPhoto {
   disposalId: string;
   bytes: Buffer;
   /** Null for a photo from the field. */

@@ -12,7 +12,7 @@ import { readCursor, toPage } from '../http/paging';
 type Row = typeof requests.$inferSelect;
 
 /** The network reaches every lab's requests, so its calls name no lab. */
-export interface DisposalRef {
+interface DisposalRef {
   id: string;
   labId: string | null;
 }

@@ -4,7 +4,7 @@ import type { PDFDocumentProxy } from 'pdfjs-dist';
 export type PdfFault = 'empty' | 'not_pdf' | 'truncated' | 'locked' | 'damaged';
 
 /** What is wrong with a file, or else the text of its first pages. */
-export type Inspection = { fault: PdfFault } | { fault: null; text: string };
+type Inspection = { fault: PdfFault } | { fault: null; text: string };
 
 const PAGES_READ = 3;
 const MAX_TEXT = 60_000;

@@ -10,7 +10,7 @@ export interface Box {
   height: number;
 }
 
-export interface PdfOptions {
+interface PdfOptions {
   title: string;
   author: string;
   /** A paper name, or width and height in points. */

@@ -5,14 +5,14 @@ import { staff } from '../db/tables/labs';
 import { notificationMutes as mutes, notifications } from '../db/tables/notifications';
 import type { Tx } from '../db/transact';
 
-export interface NoticeSubject {
+interface NoticeSubject {
   labId: string;
   kind: NotificationKind;
   /** The id of a record of the kind's `targetType`. */
   targetId: string;
 }
 
-export interface Notice extends NoticeSubject {
+interface Notice extends NoticeSubject {
   /** The kind's headline when left out. Title and body are shown only inside the app. */
   title?: string;
   body: string;

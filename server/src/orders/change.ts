@@ -18,7 +18,7 @@ const lockRow = statement((db) =>
 );
 
 // Two statements: one that waited for the lock would miss the events of the write it waited for.
-export async function lockOrder(tx: Tx, labId: string, id: string): Promise<Order> {
+async function lockOrder(tx: Tx, labId: string, id: string): Promise<Order> {
   const [locked] = await lockRow(tx.db).execute({ id, labId });
   if (!locked) throw notFound('Order');
   return readOrder(tx.db, labId, id, tx.now);

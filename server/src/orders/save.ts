@@ -61,7 +61,7 @@ const putAlert = statement((db) =>
 );
 
 /** A withdrawn report's values are in doubt, so later orders are not compared with them. */
-export function checkedValuesOf(order: Order): typeof orders.$inferSelect.checkedValues {
+function checkedValuesOf(order: Order): typeof orders.$inferSelect.checkedValues {
   if (!order.patientRef || !isPastQc(order) || order.reportStatus === 'withdrawn') return null;
   const params = paramsOf(order);
   return order.results

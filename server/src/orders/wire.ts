@@ -4,7 +4,7 @@ import type { Json } from '../http/json';
 type Iso<T> = T extends Date ? string : T;
 
 /** A row with its times as ISO text, as answers carry them. */
-export type Wire<Row> = { [K in keyof Row]: Iso<Row[K]> };
+type Wire<Row> = { [K in keyof Row]: Iso<Row[K]> };
 
 export function toWire<Row extends object>(row: Row): Wire<Row> {
   const wire = { ...row } as Record<string, unknown>;

@@ -9,7 +9,7 @@ import { receiptCounters as counters } from '../db/tables/payments';
 import type { Tx } from '../db/transact';
 
 /** What goes into one person's drawer. */
-export type Deposit = ByMethod & {
+type Deposit = ByMethod & {
   labId: string;
   staffId: string;
   receipts: number;
@@ -17,7 +17,7 @@ export type Deposit = ByMethod & {
 };
 
 /** Money that went into a drawer during one shift. */
-export interface Held {
+interface Held {
   collectorId: string;
   shift: number;
   method: Method;

@@ -14,7 +14,7 @@ import { notify } from '../notifications/notify';
 import { changeOrder } from '../orders/change';
 
 /** What uploading and generating have in common. */
-export interface ReportCall {
+interface ReportCall {
   actor: Actor;
   params: { id: string };
   body: Replacement;

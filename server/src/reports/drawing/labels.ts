@@ -11,7 +11,7 @@ export interface TubeLabel {
   tests: string;
 }
 
-export interface LabelSheet {
+interface LabelSheet {
   labName: string;
   at: Date;
   labels: TubeLabel[];

@@ -85,7 +85,7 @@ function paragraphsOf(row: SheetRow): SheetRow[] {
   return paragraphs.map((value, index) => ({ ...row, value, name: index === 0 ? row.name : '' }));
 }
 
-export interface Flow {
+interface Flow {
   top: number;
   /** Starts a page and returns the y below its heading. */
   turnPage(): number;

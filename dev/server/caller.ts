@@ -1,4 +1,4 @@
-import type { Answer, Endpoint, Sent } from '@vialdesk/domain/contracts/endpoint';
+import { pathTo, type Answer, type Endpoint, type Sent } from '@vialdesk/domain/contracts/endpoint';
 
 export type Caller = <E extends Endpoint>(
   endpoint: E,
@@ -15,8 +15,8 @@ interface Parts {
 /** Calls the API's routes as an outside program would, and throws when one is refused. */
 export function createCaller(apiUrl: string, token = '', renew?: () => Promise<string>): Caller {
   return async (endpoint, input, file) => {
-    const { params = {}, query, body } = input as Parts;
-    const path = endpoint.path.replace(/{(\w+)}/g, (_, name: string) => params[name]!);
+    const { params, query, body } = input as Parts;
+    const path = pathTo(endpoint, params);
     const form = new FormData();
     if (file) form.set('file', file);
 

@@ -1,3 +1,4 @@
+import { subjectOf } from '@vialdesk/domain/bookings/patient';
 import { dayOf } from '@vialdesk/domain/calendar';
 import type { Tender } from '@vialdesk/domain/contracts/tender';
 import { shareOut, whyNotCollectable, whyOverDue } from '@vialdesk/domain/payments/allocation';
@@ -31,7 +32,7 @@ export function useCollect(): Collect {
 
     const subject = dues
       .filter((due) => body.orders.some((share) => share.orderId === due.id))
-      .map((due) => `${due.patientName} · ${due.id}`)
+      .map(subjectOf)
       .join(', ');
     const outcome = await enqueue({ kind: 'collection', input: { body }, subject });
     switch (outcome.status) {

@@ -1,40 +1,36 @@
-import { homeRoutes } from './home/routes';
-import { ledgerRoutes } from './ledger/routes';
-import { mediaRoutes } from './media/routes';
-import { announceFieldDisposals } from './disposals/field-tool';
-import { takeFieldPhotos } from './disposals/field-tool';
-import { disposalRoutes } from './disposals/routes';
-import { settlementRoutes } from './settlements/routes';
-import { qualityRoutes } from './quality/routes';
-import { reportRoutes } from './reports/routes';
+import { alertRoutes } from './alerts/routes';
+import { escalatePanics, raiseBreaches } from './alerts/sweeps';
+import { auditRoutes } from './audit/routes';
+import { clearExpiredCodes } from './auth/codes';
+import { clearSpentLimits } from './auth/limits';
+import { authRoutes } from './auth/routes';
+import { clearExpiredSessions } from './auth/sessions';
+import { bookingRoutes } from './bookings/routes';
+import { expireBookings, remindOfBookings } from './bookings/sweeps';
 import { cashRoutes } from './cash/routes';
 import { chequeRoutes } from './cheques/routes';
-import { paymentRoutes } from './payments/routes';
-import { duesRoutes } from './dues/routes';
-import { escalatePanics } from './alerts/sweeps';
-import { raiseBreaches } from './alerts/sweeps';
-import { remindOfBookings } from './bookings/sweeps';
-import { expireBookings } from './bookings/sweeps';
-import { alertRoutes } from './alerts/routes';
-import { pipelineRoutes } from './pipeline/routes';
-import { orderRoutes } from './orders/routes';
-import { bookingRoutes } from './bookings/routes';
-import { liveRoutes } from './live/routes';
-import { clearSpentLimits } from './auth/limits';
-import { clearExpiredSessions } from './auth/sessions';
-import { clearExpiredCodes } from './auth/codes';
-import { clearUndeliverableMail } from './mail/queue';
-import { sendQueuedMail } from './mail/queue';
-import { auditRoutes } from './audit/routes';
-import { labRoutes } from './labs/routes';
-import { staffRoutes } from './staff/routes';
-import { authRoutes } from './auth/routes';
-import { clearOldNotifications } from './notifications/feed';
-import { notificationRoutes } from './notifications/routes';
-import { clearAbandonedFiles } from './media/staging';
 import type { Deps } from './deps';
+import { announceFieldDisposals, takeFieldPhotos } from './disposals/field-tool';
+import { disposalRoutes } from './disposals/routes';
+import { duesRoutes } from './dues/routes';
+import { homeRoutes } from './home/routes';
 import type { Api } from './http/api';
 import { clearOldAnswers } from './http/idempotency';
+import { labRoutes } from './labs/routes';
+import { ledgerRoutes } from './ledger/routes';
+import { liveRoutes } from './live/routes';
+import { clearUndeliverableMail, sendQueuedMail } from './mail/queue';
+import { mediaRoutes } from './media/routes';
+import { clearAbandonedFiles } from './media/staging';
+import { clearOldNotifications } from './notifications/feed';
+import { notificationRoutes } from './notifications/routes';
+import { orderRoutes } from './orders/routes';
+import { paymentRoutes } from './payments/routes';
+import { pipelineRoutes } from './pipeline/routes';
+import { qualityRoutes } from './quality/routes';
+import { reportRoutes } from './reports/routes';
+import { settlementRoutes } from './settlements/routes';
+import { staffRoutes } from './staff/routes';
 
 type Routes = (api: Api, deps: Deps) => void;
 
@@ -63,7 +59,6 @@ export const featureRoutes: Routes[] = [
   mediaRoutes,
   ledgerRoutes,
   homeRoutes,
-  // routes
 ];
 
 /** Whatever happens because a moment has passed. Each runs once a second. */
@@ -75,7 +70,6 @@ export const deadlineSweeps: Sweep[] = [
   escalatePanics,
   takeFieldPhotos,
   announceFieldDisposals,
-  // deadlines
 ];
 
 /** Clearing away what is spent. Each runs once an hour. */
@@ -87,5 +81,4 @@ export const tidySweeps: Sweep[] = [
   clearExpiredCodes,
   clearExpiredSessions,
   clearSpentLimits,
-  // tidy
 ];

@@ -9,6 +9,7 @@ export const CODE_DIGITS = 6;
 export const CODE_MINUTES = 5;
 const MAX_PASSWORD = 200;
 
+export const SIGNED_OUT_MESSAGE = 'Your session has expired. Sign in again.';
 export const NOT_STAFF_MESSAGE = 'This account is not linked to a center.';
 export const DEACTIVATED_MESSAGE = "This account has been deactivated. Ask your lab's owner.";
 

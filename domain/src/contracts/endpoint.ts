@@ -29,6 +29,12 @@ export function endpoint<const E extends Endpoint>(definition: E): E {
   return definition;
 }
 
+/** The endpoint's path with its parameters filled in. */
+export function pathTo({ path }: Endpoint, params: unknown): string {
+  const values = params as Record<string, string>;
+  return path.replace(/\{(\w+)\}/g, (_, name: string) => encodeURIComponent(values[name]!));
+}
+
 type Part = 'params' | 'query' | 'body';
 
 /** What a caller gives. */

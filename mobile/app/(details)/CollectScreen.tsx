@@ -1,3 +1,4 @@
+import { subjectOf } from '@vialdesk/domain/bookings/patient';
 import { formatRupees, ZERO } from '@vialdesk/domain/money/amount';
 import { useState, type ReactNode } from 'react';
 import { CollectForm } from '@/components/dues/CollectForm';
@@ -28,7 +29,7 @@ export function CollectScreen({ id }: { id: string }): ReactNode {
   }
 
   return (
-    <Screen subtitle={first && `${first.patientName} · ${id}`}>
+    <Screen subtitle={first && subjectOf(first)}>
       <Loadable source={source}>
         {([due]) => (
           <EmptyState

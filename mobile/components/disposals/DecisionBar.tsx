@@ -3,7 +3,7 @@ import { whyNotDecide } from '@vialdesk/domain/disposals/rules';
 import type { ReactNode } from 'react';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Button } from '@/components/ui/Button';
-import { toast } from '@/components/ui/Toast';
+import { toastWritten } from '@/components/ui/toastWritten';
 import { useIsOnline } from '@/hooks/useConnection';
 import { useDecideDisposal } from '@/hooks/useDisposals';
 
@@ -24,8 +24,7 @@ export function DecisionBar({ request, onReject }: Props): ReactNode {
       params: { id: request.id },
       body: { decision: 'approved' },
     });
-    if (sent.ok) toast('Disposal approved');
-    else toast(sent.error.message, 'error');
+    toastWritten(sent, 'Disposal approved');
   }
 
   return (

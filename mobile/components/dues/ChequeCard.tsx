@@ -14,21 +14,15 @@ import { Card } from '@/components/ui/Card';
 import { Inline } from '@/components/ui/Inline';
 import { ShieldedButton } from '@/components/ui/ShieldedButton';
 import { Strip } from '@/components/ui/Strip';
-import { toast } from '@/components/ui/Toast';
+import { toastWritten } from '@/components/ui/toastWritten';
 import { useCan } from '@/contexts/SessionContext';
 import { useMarkCheque, useReverseCheque } from '@/hooks/useCheques';
 import { useNow } from '@/hooks/useClock';
-import type { Written } from '@/services/writer';
 import { formatWhen } from '@/utils/time';
 import { OrderLinks } from './OrderLinks';
 import { chequeTones } from './PaymentRow';
 import { ReasonDialog } from './ReasonDialog';
 import { TitledAmount } from './TitledAmount';
-
-async function report(writing: Promise<Written<unknown>>, done: string): Promise<void> {
-  const sent = await writing;
-  toast(sent.ok ? done : sent.error.message, sent.ok ? 'success' : 'error');
-}
 
 export function ChequeCard({ cheque }: { cheque: Cheque }): ReactNode {
   const { status, standing } = cheque;
@@ -45,10 +39,10 @@ export function ChequeCard({ cheque }: { cheque: Cheque }): ReactNode {
   const awaitsReversal = status === 'bounced';
   const reversed = minus(cheque.amount, standing);
 
-  const markAs = (mark: ChequeMark): Promise<void> =>
-    report(marking.send({ params, body: { mark } }), `${name} marked ${mark}`);
-  const reverse = (): Promise<void> =>
-    report(reversal.send({ params }), `${formatRupees(standing)} is due again`);
+  const markAs = async (mark: ChequeMark): Promise<void> =>
+    toastWritten(await marking.send({ params, body: { mark } }), `${name} marked ${mark}`);
+  const reverse = async (): Promise<void> =>
+    toastWritten(await reversal.send({ params }), `${formatRupees(standing)} is due again`);
 
   return (
     <Card label={name} variant={awaitsReversal ? 'outlined' : 'plain'}>

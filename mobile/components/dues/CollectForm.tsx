@@ -1,3 +1,4 @@
+import { subjectOf } from '@vialdesk/domain/bookings/patient';
 import { MAX_COLLECTION_ORDERS, MAX_COLLECTION_TENDERS } from '@vialdesk/domain/contracts/payments';
 import type { Tender } from '@vialdesk/domain/contracts/tender';
 import { formatRupees, minus, sumOf, ZERO } from '@vialdesk/domain/money/amount';
@@ -77,8 +78,7 @@ export function CollectForm({ dues: live, onChangeOrders }: Props): ReactNode {
   }
 
   const [first] = dues;
-  const whose =
-    dues.length > 1 ? counted(dues.length, 'order') : `${first!.patientName} · ${first!.id}`;
+  const whose = dues.length > 1 ? counted(dues.length, 'order') : subjectOf(first!);
   const takesCash = tenders.typed.some((tender) => tender.method === 'cash' && tender.isTyped);
   const excess =
     due === ZERO

@@ -12,7 +12,7 @@ import { Card } from '@/components/ui/Card';
 import { confirm } from '@/components/ui/confirm';
 import { Inline } from '@/components/ui/Inline';
 import { Strip } from '@/components/ui/Strip';
-import { toast } from '@/components/ui/Toast';
+import { toastWritten } from '@/components/ui/toastWritten';
 import { useNow } from '@/hooks/useClock';
 import { useSettleUnapplied } from '@/hooks/usePayments';
 import type { ShownDue } from '@/services/dues';
@@ -48,8 +48,7 @@ export function UnappliedCard({ money }: { money: Unapplied }): ReactNode {
     if (!isSure) return;
     setAsking(null);
     const body = { outcome: 'applied', orderId: due.id } as const;
-    const sent = await settlement.send({ params: { id }, body });
-    toast(sent.ok ? `Applied to ${due.id}` : sent.error.message, sent.ok ? 'success' : 'error');
+    toastWritten(await settlement.send({ params: { id }, body }), `Applied to ${due.id}`);
   }
 
   return (

@@ -1,4 +1,4 @@
-import { headerNames, type Endpoint } from '@vialdesk/domain/contracts/endpoint';
+import { headerNames, pathTo, type Endpoint } from '@vialdesk/domain/contracts/endpoint';
 import { errorBodySchema } from '@vialdesk/domain/refusal';
 import { create, type AxiosProgressEvent } from 'axios';
 import type { PickedFile } from '@/types/device';
@@ -75,9 +75,7 @@ export function createTransport(baseURL: string, connection: Connection): Transp
     const reply = await client
       .request<Reply['data']>({
         method: endpoint.method,
-        url: endpoint.path.replace(/\{(\w+)\}/g, (_, name) =>
-          encodeURIComponent(String(params?.[name])),
-        ),
+        url: pathTo(endpoint, params),
         params: query,
         data: file ? formOf(body, file) : body,
         headers: {

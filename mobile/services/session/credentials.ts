@@ -1,4 +1,4 @@
-import { refreshTokens, type Tokens } from '@vialdesk/domain/contracts/auth';
+import { refreshTokens, SIGNED_OUT_MESSAGE, type Tokens } from '@vialdesk/domain/contracts/auth';
 import type { Api } from '../http/api';
 import { asCallError, CallError } from '../http/errors';
 
@@ -18,15 +18,14 @@ interface Events {
   roleChanged(): void;
 }
 
-const EXPIRED = 'Your session has expired. Sign in again.';
-
 export function createCredentials(publicApi: Api, first: Tokens, on: Events): Credentials {
   let tokens = first;
   let renewal: Promise<void> | null = null;
   let isClosed = false;
 
   function currentToken(): string {
-    if (isClosed) throw new CallError({ code: 'UNAUTHENTICATED', message: EXPIRED }, 401);
+    if (isClosed)
+      throw new CallError({ code: 'UNAUTHENTICATED', message: SIGNED_OUT_MESSAGE }, 401);
     return tokens.accessToken;
   }
 
@@ -37,7 +36,7 @@ export function createCredentials(publicApi: Api, first: Tokens, on: Events): Cr
       if (!isClosed) await on.renewed(next);
       tokens = next;
     } catch (error) {
-      if (asCallError(error).status === 401 && !isClosed) on.ended(EXPIRED);
+      if (asCallError(error).status === 401 && !isClosed) on.ended(SIGNED_OUT_MESSAGE);
       throw error;
     } finally {
       renewal = null;

@@ -3,6 +3,7 @@ import { formatTime } from '@vialdesk/domain/calendar';
 import { describeAlert, ESCALATION_MINUTES, withBreach } from '@vialdesk/domain/pipeline/alerts';
 import { subMinutes } from 'date-fns/subMinutes';
 import { and, eq, isNull, lt, lte } from 'drizzle-orm';
+import { inBatches } from '../db/batches';
 import { alerts } from '../db/tables/alerts';
 import { isOnTheClock, orders } from '../db/tables/orders';
 import type { Deps } from '../deps';
@@ -10,7 +11,6 @@ import { mailOwners } from '../mail/queue';
 import { notify } from '../notifications/notify';
 import { readOrder } from '../orders/detail';
 import { saveOrder } from '../orders/save';
-import { inBatches } from './batches';
 
 export function raiseBreaches(deps: Deps): Promise<void> {
   return inBatches(

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   DEACTIVATED_MESSAGE,
   NOT_STAFF_MESSAGE,
+  SIGNED_OUT_MESSAGE,
   type Tokens,
 } from '@vialdesk/domain/contracts/auth';
 import { Refusal } from '@vialdesk/domain/refusal';
@@ -19,7 +20,7 @@ import { issueTokens, readRefreshToken } from './tokens';
 const IDLE_DAYS = 30;
 
 export function signedOut(): Refusal {
-  return new Refusal('UNAUTHENTICATED', 'Your session has expired. Sign in again.');
+  return new Refusal('UNAUTHENTICATED', SIGNED_OUT_MESSAGE);
 }
 
 const selectSignIn = statement((db) =>

@@ -1,6 +1,6 @@
 import { formatTime } from '@vialdesk/domain/calendar';
 import { and, eq, gte, lt, lte, type SQL } from 'drizzle-orm';
-import { inBatches } from '../alerts/batches';
+import { inBatches } from '../db/batches';
 import { bookings } from '../db/tables/bookings';
 import type { Tx } from '../db/transact';
 import type { Deps } from '../deps';

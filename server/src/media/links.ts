@@ -1,6 +1,11 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
 import { Readable } from 'node:stream';
-import type { Endpoint, Received, Sent } from '@vialdesk/domain/contracts/endpoint';
+import {
+  pathTo,
+  type Endpoint,
+  type Received,
+  type Sent,
+} from '@vialdesk/domain/contracts/endpoint';
 import type { bySignedLink, Link } from '@vialdesk/domain/contracts/media';
 import { Refusal } from '@vialdesk/domain/refusal';
 import { addMinutes } from 'date-fns/addMinutes';
@@ -22,11 +27,6 @@ const LINK_MINUTES = 10;
 
 /** Any other kind of file could be a page, and must not run on our origin. */
 const SHOWN_INLINE = /\.(pdf|jpe?g|png|webp)$/i;
-
-function pathTo({ path }: Endpoint, params: unknown): string {
-  const values = params as Record<string, string>;
-  return path.replace(/{(\w+)}/g, (_, name: string) => encodeURIComponent(values[name]!));
-}
 
 function signatureOf({ settings }: Deps, path: string, expires: string): string {
   return createHmac('sha256', settings.TOKEN_SECRET)

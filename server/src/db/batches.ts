@@ -1,5 +1,5 @@
-import { transact, type Tx } from '../db/transact';
 import type { Deps } from '../deps';
+import { transact, type Tx } from './transact';
 
 const BATCH = 50;
 

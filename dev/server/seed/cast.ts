@@ -1,7 +1,7 @@
 import { hash } from '@node-rs/argon2';
 import { login, putPartnerAccount, refreshTokens } from '@vialdesk/domain/contracts/auth';
 import { putLab, updateLab } from '@vialdesk/domain/contracts/labs';
-import { addStaff, updateStaff } from '@vialdesk/domain/contracts/staff';
+import { addStaff, listStaff, updateStaff } from '@vialdesk/domain/contracts/staff';
 import type { Db } from '@vialdesk/server/db/database';
 import { accounts, identifiers } from '@vialdesk/server/db/tables/accounts';
 import { inArray } from 'drizzle-orm';
@@ -69,11 +69,21 @@ export async function openLabs(db: Db, network: Caller, owner: Caller): Promise<
     },
   });
   const signatory = { qualification: 'MSc Medical Biochemistry', registrationNo: 'SAMPLE-2041' };
-  await owner(addStaff, { body: { ...logins.technician, ...signatory, role: 'technician' } });
-  await owner(addStaff, { body: { ...logins.secondTechnician, role: 'technician' } });
-  await owner(addStaff, { body: { ...logins.frontDesk, role: 'frontdesk' } });
-  await owner(addStaff, { body: { ...logins.secondFrontDesk, role: 'frontdesk' } });
-  const { id } = await owner(addStaff, { body: { ...logins.deactivated, role: 'frontdesk' } });
-  await owner(updateStaff, { params: { id }, body: { active: false } });
+  const staff = [
+    { ...logins.technician, ...signatory, role: 'technician' },
+    { ...logins.secondTechnician, role: 'technician' },
+    { ...logins.frontDesk, role: 'frontdesk' },
+    { ...logins.secondFrontDesk, role: 'frontdesk' },
+    { ...logins.deactivated, role: 'frontdesk' },
+  ] as const;
+  // A start that was interrupted may have added some of them.
+  const { items: added } = await owner(listStaff, { query: {} });
+  for (const body of staff) {
+    const { id } =
+      added.find(({ email }) => email === body.email) ?? (await owner(addStaff, { body }));
+    if (body.email === logins.deactivated.email) {
+      await owner(updateStaff, { params: { id }, body: { active: false } });
+    }
+  }
   await giveTestPassword(db);
 }

@@ -1,5 +1,4 @@
 import { bookings } from '@vialdesk/server/db/tables/bookings';
-import { labs } from '@vialdesk/server/db/tables/labs';
 import type { Deps } from '@vialdesk/server/deps';
 import { deadlineSweeps } from '@vialdesk/server/features';
 import { subMonths } from 'date-fns/subMonths';
@@ -19,20 +18,19 @@ import { play, type Scene } from './story';
  */
 export async function seed(apiUrl: string, deps: Deps, clock: MovableClock): Promise<void> {
   const now = Date.now();
-  const [lab] = await deps.db
-    .select({ lastBooking: max(bookings.createdAt) })
-    .from(labs)
-    .leftJoin(bookings, eq(bookings.labId, labs.id))
-    .where(eq(labs.id, SAMPLE_LAB_ID))
-    .groupBy(labs.id);
-  const since = (lab?.lastBooking ?? subMonths(now, 3)).getTime();
+  const [latest] = await deps.db
+    .select({ at: max(bookings.createdAt) })
+    .from(bookings)
+    .where(eq(bookings.labId, SAMPLE_LAB_ID));
+  const lastBooking = latest?.at;
+  const since = (lastBooking ?? subMonths(now, 3)).getTime();
 
   const scene: Scene = {
     network: createCaller(apiUrl, deps.settings.NETWORK_API_KEY),
     owner: callerFor(apiUrl, logins.owner),
     technicians: [callerFor(apiUrl, logins.technician), callerFor(apiUrl, logins.secondTechnician)],
     desks: [callerFor(apiUrl, logins.frontDesk), callerFor(apiUrl, logins.secondFrontDesk)],
-    chance: createChance(lab ? since : 1),
+    chance: createChance(lastBooking ? since : 1),
     clock,
     async sweep() {
       for (const sweep of deadlineSweeps) await sweep(deps);
@@ -40,8 +38,12 @@ export async function seed(apiUrl: string, deps: Deps, clock: MovableClock): Pro
   };
 
   clock.set(since);
-  if (!lab) await openLabs(deps.db, scene.network, scene.owner);
-  await play(storiesBetween(scene, since, now), clock, now);
+  if (!lastBooking) await openLabs(deps.db, scene.network, scene.owner);
+  await play(storiesBetween(scene, since, now), clock, now).catch((error: Error) => {
+    if (!lastBooking) throw error;
+    // A password or role that was changed in the app must not keep the app from starting.
+    console.warn(`The sample lab was not brought up to date: ${error.message}`);
+  });
   clock.reset();
   await scene.sweep();
 }

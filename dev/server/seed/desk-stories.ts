@@ -5,9 +5,10 @@ import type { Order } from '@vialdesk/domain/contracts/orders';
 import { recordPayment, recordUnapplied } from '@vialdesk/domain/contracts/payments';
 import { exceeds, minus, toAmount } from '@vialdesk/domain/money/amount';
 import { minutesInDay } from 'date-fns/constants';
+import type { Caller } from '../caller';
 import type { Acts, Scene } from './story';
 
-export type Paying = 'in full' | 'half' | 'nothing' | 'twice' | ChequeFate;
+export type Paying = 'in full' | 'half' | 'nothing' | 'twice' | 'to the owner' | ChequeFate;
 type ChequeFate = 'cheque' | 'post-dated cheque' | 'bouncing cheque';
 
 async function* payByCheque(scene: Scene, order: Order, fate: ChequeFate): Acts {
@@ -39,6 +40,10 @@ async function* payByCheque(scene: Scene, order: Order, fate: ChequeFate): Acts 
 export async function* pay(scene: Scene, order: Order, paying: Paying): Acts {
   const { chance, desks } = scene;
   if (paying === 'nothing' || order.paid === order.amount) return;
+  if (paying === 'to the owner') {
+    const body = { orderId: order.id, amount: order.amount, method: 'cash' } as const;
+    return void (await scene.owner(recordPayment, { body }));
+  }
   if (paying !== 'in full' && paying !== 'half' && paying !== 'twice') {
     return yield* payByCheque(scene, order, paying);
   }
@@ -65,16 +70,17 @@ export async function* pay(scene: Scene, order: Order, paying: Paying): Acts {
   }
 }
 
-/** One desk hands its cash over in the evening, and the owner confirms it a day later. */
-export async function* closeDrawer({ desks, owner, chance }: Scene, which: 0 | 1): Acts {
-  const { cash, receipts } = await desks[which](getDrawer, {});
+/** Someone hands their cash over in the evening, and the owner confirms it a day later. */
+export async function* closeDrawer({ owner, chance }: Scene, holder: Caller): Acts {
+  const { cash, receipts } = await holder(getDrawer, {});
   if (receipts === 0) return;
   const short = exceeds(cash, '50.00') && chance.happens(0.1);
-  const { id } = await desks[which](handOver, {
+  const { id } = await holder(handOver, {
     body: short
       ? { countedCash: minus(cash, '50.00'), note: 'Gave the wrong change once' }
       : { countedCash: cash },
   });
+  if (holder === owner) return;
   yield minutesInDay;
   await owner(confirmHandover, { params: { id }, body: {} });
 }

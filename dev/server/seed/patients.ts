@@ -28,7 +28,7 @@ const areas = ['Jayanagar', 'JP Nagar', 'Basavanagudi', 'BTM Layout', 'Banashank
 
 /** A booking made at `at`. The patient and the tests' codes are drawn unless they are given. */
 export function inventBooking(chance: Chance, at: number, name?: string, codes?: string[]): Offer {
-  const patientName = name ?? chance.pick(patients);
+  const patientName = name ?? chance.deal(patients);
   const number = patients.indexOf(patientName);
   // People come back for the same test, which gives their results a previous value.
   const usual = catalogue[(number * 7) % catalogue.length]!.code;

@@ -15,6 +15,7 @@ const featuredVisits: [number, Plot][] = [
   [days(20), { tests: ['ELEC'], twist: 'panic', pays: 'cheque' }],
   [days(19), { patient: 'मीरा अय्यर', tests: ['B12'], pays: 'half' }],
   [days(12), { patient: 'Gurpreet Singh', twist: 'bad sample', pays: 'half' }],
+  [days(8), { pays: 'to the owner' }],
   [days(6), { twist: 'no-show' }],
   [days(5), { tests: ['VITD', 'B12', 'CRP'], pays: 'bouncing cheque' }],
   [days(4), { tests: ['ELEC', 'KFT'], twist: 'panic' }],
@@ -27,7 +28,7 @@ const featuredVisits: [number, Plot][] = [
   [320, { patient: 'Deepa Menon', tests: ['TFT'], twist: 'withdrawal' }],
   [230, { patient: 'लक्ष्मी देवी', tests: ['CBC', 'LFT', 'URINE'], pays: 'twice' }],
   [215, { pays: 'half' }],
-  [200, {}],
+  [200, { pays: 'to the owner' }],
   [190, { answer: 'none' }],
   [180, { tests: ['CBC', 'ESR'], stopsAt: 'qc' }],
   [150, { patient: 'Meera Iyer', tests: ['CBC', 'ELEC'], stopsAt: 'processing', pays: 'half' }],
@@ -56,8 +57,8 @@ function* ordinaryDay(scene: Scene, day: string, age: number): Generator<Story> 
     });
     yield { at: at(chance.between(6.5, 17)), acts };
   }
-  yield { at: at(20), acts: closeDrawer(scene, 0) };
-  yield { at: at(20.2), acts: closeDrawer(scene, 1) };
+  yield { at: at(20), acts: closeDrawer(scene, scene.desks[0]) };
+  yield { at: at(20.2), acts: closeDrawer(scene, scene.desks[1]) };
   if (day === weekStart(day)) yield { at: at(10), acts: payout(scene, age >= 7 && age < 14) };
 }
 
@@ -76,6 +77,7 @@ export function storiesBetween(scene: Scene, since: number, now: number): Story[
     ...featuredVisits.map(([minutes, plot]) => ({ at: ago(minutes), acts: visit(scene, plot) })),
     { at: ago(days(16)), acts: disposal(scene, wastes[0], 'approved') },
     { at: ago(days(9)), acts: disposal(scene, wastes[2], 'rejected') },
+    { at: ago(days(7)), acts: closeDrawer(scene, scene.owner) },
     { at: ago(days(1)), acts: disposal(scene, wastes[0], 'pending') },
     { at: ago(240), acts: disposal(scene, wastes[1], 'pending') },
     { at: ago(120), acts: readFeeds(scene) },

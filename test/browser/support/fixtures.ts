@@ -9,10 +9,12 @@ const havePassword = new Set();
 
 /** Signs in on the sign-in screen that the page is showing. */
 export async function signIn(page, person) {
-  if (!havePassword.has(person.id)) await person.ok.post('/me/password', { password: PASSWORD });
+  if (!person.password && !havePassword.has(person.id)) {
+    await person.ok.post('/me/password', { password: PASSWORD });
+  }
   havePassword.add(person.id);
   await page.getByLabel('Email or phone').fill(person.email);
-  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
+  await page.getByLabel('Password', { exact: true }).fill(person.password ?? PASSWORD);
   await page.getByRole('button', { name: 'Sign in', exact: true }).click();
   await expect(page.getByLabel('Email or phone')).toBeHidden();
 }

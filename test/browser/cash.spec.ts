@@ -1,5 +1,5 @@
 import { cash, familyOrders, pay, upi } from '../support/money';
-import { button, field, group, shown } from './support/controls';
+import { button, field, group, inOneMoment, shown } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 test('a handover that is ₹50 short is kept with its note and confirmed', async ({
@@ -22,7 +22,17 @@ test('a handover that is ₹50 short is kept with its note and confirmed', async
   await button(desk, 'Hand over').click();
   await expect(group(desk, 'Your collections')).toContainText('Cash₹0.00');
 
-  await button(owner, 'Confirm').click();
+  // Wherever the second tap of a double tap lands, it neither answers nor closes the dialog.
+  await button(owner, 'Confirm').hover();
+  await inOneMoment(owner, async () => {
+    for (const name of ['Confirm', 'Confirm handover', 'Cancel']) {
+      await button(owner, name).click({ force: true });
+    }
+    await owner.mouse.click(4, 4);
+  });
+  await expect(button(owner, 'Confirm handover')).toBeEnabled();
+  expect((await lab.owner.ok.get('/handovers')).items).toMatchObject([{ confirmedAt: null }]);
+
   await button(owner, 'Confirm handover').click();
   await expect(group(desk, 'Handover by Priya Shetty')).toContainText(
     /₹50\.00 short.*Confirmed by Anita Rao.*Gave the wrong change/,

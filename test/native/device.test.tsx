@@ -8,6 +8,7 @@ import * as Notifications from 'expo-notifications';
 import { shareAsync } from 'expo-sharing';
 import { Linking, Platform } from 'react-native';
 import { createDevice } from '@/device/createDevice';
+import { press } from './support/controls';
 
 const device = createDevice('https://lab.example/ ');
 const csv = { name: 'Ledger 01/2027.csv', type: 'text/csv', text: 'patientName\r\nमीरा\r\n' };
@@ -124,26 +125,26 @@ test('dialling strips spacing, and reports a tablet that cannot call', async () 
   expect(await device.dial('98450 00000')).toBe(false);
 });
 
-test('the date field reports the day that was tapped, whatever the hour', () => {
+test('the date field reports the day that was tapped, whatever the hour', async () => {
   const onChange = jest.fn();
   const tapped = new Date(2027, 3, 1, 0, 10);
   render(<device.DateField label="Cheque date" value="2027-01-07" onChange={onChange} />);
 
-  fireEvent.press(screen.getByRole('button', { name: 'Cheque date' }));
+  await press('Cheque date');
   if (Platform.OS === 'android') {
     act(() => DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, tapped));
   } else {
     fireEvent(screen.UNSAFE_getByProps({ display: 'inline' }), 'valueChange', {}, tapped);
-    fireEvent.press(screen.getByRole('button', { name: 'Done' }));
+    await press('Done');
   }
   expect(onChange.mock.calls).toEqual([['2027-04-01']]);
 });
 
-test('a PDF that fails to load offers Retry', () => {
+test('a PDF that fails to load offers Retry', async () => {
   const url = `${device.apiUrl}/viewer#1`;
   render(<device.PdfView url={url} title="Report" />);
 
   fireEvent(screen.getByLabelText('Report'), 'error');
-  fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+  await press('Retry');
   expect(screen.getByLabelText('Report').props.source).toEqual({ uri: url });
 });

@@ -5,7 +5,8 @@ import { getOrder, saveResults } from '@vialdesk/domain/contracts/orders';
 import { getDocumentAsync } from 'expo-document-picker';
 import * as Notifications from 'expo-notifications';
 import { AccessibilityInfo, AppState, BackHandler, Platform } from 'react-native';
-import { createLab, install, press, type } from './support/app';
+import { createLab, install } from './support/app';
+import { press, type } from './support/controls';
 
 const androidTest = Platform.OS === 'android' ? test : () => {};
 

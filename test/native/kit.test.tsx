@@ -10,9 +10,7 @@ import { FormAmount } from '@/components/ui/FormFields';
 import { Notices } from '@/components/ui/Notices';
 import { Text } from '@/components/ui/Text';
 import { toast } from '@/components/ui/Toast';
-
-const button = (name) => screen.getByRole('button', { name });
-const press = (name) => act(async () => fireEvent.press(button(name)));
+import { button, press } from './support/controls';
 
 test('a button drops taps while its work is under way, even within one frame', async () => {
   let finish;

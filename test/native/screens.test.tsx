@@ -5,7 +5,8 @@ import { File } from 'expo-file-system';
 import { keychain } from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
 import { routes, screenNames } from '@/app/routes/table';
-import { createLab, install, press, type } from './support/app';
+import { createLab, install } from './support/app';
+import { press, type } from './support/controls';
 
 const REFUSED = 'This screen is not part of your role';
 const MISSING = 'This page does not exist';

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { ActionBar } from './ActionBar';
-import { Button, type Action } from './Button';
+import type { Action } from './Button';
 import { confirmDiscard } from './confirm';
 import { DialogBody, type DialogContent } from './DialogBody';
 import { Notices } from './Notices';
 import { Overlay } from './Overlay';
+import { ShieldedButton } from './ShieldedButton';
 
 interface Props extends DialogContent {
   onClose(): void;
@@ -32,13 +33,13 @@ export function Dialog({
     <Overlay label={content.title} onClose={close} above={<Notices />}>
       <DialogBody {...content} />
       <ActionBar reason={action?.disabledReason} error={error}>
-        <Button
+        <ShieldedButton
           variant="secondary"
           label={cancelLabel ?? (action ? 'Cancel' : 'Close')}
           onPress={() => void close()}
         />
         {action && (
-          <Button
+          <ShieldedButton
             variant={action.danger ? 'danger' : 'primary'}
             label={action.label}
             disabled={Boolean(action.disabledReason)}

@@ -2,6 +2,7 @@ import { createContext, use, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colours, radius, shadows, space, widths } from '@/constants/theme';
+import { useDoubleTapShield } from '@/hooks/useDoubleTapShield';
 import { useIsWide } from '@/hooks/useIsWide';
 
 interface Props {
@@ -32,6 +33,7 @@ export function Overlay({
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
   const isInModal = use(InModal);
+  const shield = useDoubleTapShield();
   const margins = { marginTop: insets.top + space.md, marginBottom: insets.bottom + space.md };
 
   const sheet = (
@@ -43,7 +45,7 @@ export function Overlay({
       <View
         onStartShouldSetResponder={() => true}
         onResponderRelease={onClose}
-        style={StyleSheet.absoluteFill}
+        style={[StyleSheet.absoluteFill, shield]}
       />
       <View onAccessibilityEscape={onClose} style={[styles.panel, margins]}>
         {children}

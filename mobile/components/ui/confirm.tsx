@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { createStore, useStore } from 'zustand';
 import { ActionBar } from './ActionBar';
-import { Button } from './Button';
 import { DialogBody, type DialogContent } from './DialogBody';
 import { Overlay } from './Overlay';
+import { ShieldedButton } from './ShieldedButton';
 
 interface Question extends Omit<DialogContent, 'children'> {
   confirmLabel: string;
@@ -51,12 +51,12 @@ export function ConfirmOutlet(): ReactNode {
     <Overlay label={title} onClose={withdrawQuestion}>
       <DialogBody title={title} message={message} icon={icon} tone={danger ? 'error' : tone} />
       <ActionBar>
-        <Button
+        <ShieldedButton
           variant="secondary"
           label={question.cancelLabel ?? 'Cancel'}
           onPress={withdrawQuestion}
         />
-        <Button
+        <ShieldedButton
           variant={danger ? 'danger' : 'primary'}
           label={question.confirmLabel}
           onPress={() => answer(true)}

@@ -1,14 +1,13 @@
-import { afterEach, expect } from '@jest/globals';
+import { afterEach } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 import { Dimensions } from 'react-native';
 import { Root } from '@/app/Root';
 import { createDevice } from '@/device/createDevice';
 import { openBackend } from '@/services/openBackend';
 import { createStreamPush } from '@/services/push/streamPush';
-
-configure({ asyncUtilTimeout: 20_000 });
+import { settled } from './controls';
 
 const backends = [];
 
@@ -44,21 +43,4 @@ export async function install(login) {
   }
 
   return { backend, launch };
-}
-
-export function settled() {
-  return waitFor(() => {
-    if (screen.queryAllByLabelText('Loading').length > 0) throw new Error('Still loading');
-  });
-}
-
-/** Waits out the shield against double taps. */
-export async function press(name) {
-  const ready = () => screen.getByRole('button', { name, disabled: false });
-  await waitFor(() => expect(ready()).not.toHaveStyle({ pointerEvents: 'none' }));
-  fireEvent.press(ready());
-}
-
-export async function type(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
 }

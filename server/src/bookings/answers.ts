@@ -72,7 +72,7 @@ export async function accept(
     body: subjectOf(order),
     causedBy: actor.id,
   });
-  await postOrderEntry(tx, order, (await findLab(tx.db, labId))!, platformStateCode);
+  await postOrderEntry(tx, order, await findLab(tx.db, labId), platformStateCode);
   return order;
 }
 

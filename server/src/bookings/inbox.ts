@@ -69,12 +69,7 @@ export async function pageOfBookings(
     found.push(...rows.map((row) => toBooking(row, now)));
     if (found.length > query.limit) break;
   }
-  return toPage(
-    found,
-    query.limit,
-    (last) => [last.status, last.respondBy, last.id],
-    (booking) => booking,
-  );
+  return toPage(found, query.limit, (last) => [last.status, last.respondBy, last.id]);
 }
 
 const countPending = counter(

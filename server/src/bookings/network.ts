@@ -28,7 +28,6 @@ async function announce(tx: Tx, booking: typeof bookings.$inferInsert): Promise<
 export async function storeOffer(tx: Tx, id: string, offer: BookingOffer): Promise<void> {
   checkOffer(offer);
   const lab = await findLab(tx.db, offer.labId);
-  if (!lab) throw notFound('Lab');
 
   const { createdAt: given, ...fields } = offer;
   const visit = { ...fields, prepaid: offer.prepaid ?? ZERO, slotStart: new Date(offer.slotStart) };

@@ -77,11 +77,6 @@ export async function pageOfCollections(
       .limit(limit + 1),
     after || format === 'csv' ? null : totalsOf(db, labId, { from, to }),
   ]);
-  const page = toPage(
-    rows,
-    limit,
-    (row) => [row.date, row.staffId],
-    (row) => row,
-  );
+  const page = toPage(rows, limit, (row) => [row.date, row.staffId]);
   return { ...page, totals };
 }

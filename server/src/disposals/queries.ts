@@ -74,12 +74,7 @@ export async function pageOfDisposals(
     )
     .orderBy(desc(requests.createdAt), desc(requests.id))
     .limit(limit + 1);
-  return toPage(
-    await withPhotos(db, rows),
-    limit,
-    (item) => [item.createdAt, item.id],
-    (item) => item,
-  );
+  return toPage(await withPhotos(db, rows), limit, (item) => [item.createdAt, item.id]);
 }
 
 const countPending = counter(

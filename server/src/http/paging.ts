@@ -16,11 +16,11 @@ export function readCursor<S extends z.ZodType>(
 }
 
 /** Makes a page from rows fetched with `limit + 1`: the extra row only shows that more follow. */
-export function toPage<Row, Item>(
+export function toPage<Row, Item = Row>(
   rows: Row[],
   limit: number,
   keyOf: (row: Row) => unknown,
-  toItem: (row: Row) => Item,
+  toItem: (row: Row) => Item = (row) => row as Row & Item,
 ): Page<Item> {
   const last = rows.length > limit ? rows[limit - 1] : undefined;
   return {

@@ -83,11 +83,6 @@ export async function pageOfGst(db: Db, labId: string, query: ExportQuery): Prom
     .groupBy(month)
     .orderBy(desc(month))
     .limit(query.limit + 1);
-  const page = toPage(
-    rows,
-    query.limit,
-    (row) => `${row.month}-01`,
-    (row) => row,
-  );
+  const page = toPage(rows, query.limit, (row) => `${row.month}-01`);
   return { ...page, totals: await totalsFor(db, labId, query) };
 }

@@ -87,10 +87,5 @@ export async function pageOfRevenueDays(
 ): Promise<Page<RevenueDay>> {
   const last = readCursor(cursor, dayIn);
   const rest = await revenueByDay(db, labId, { from, to: last ? plusDays(last, -1) : to });
-  return toPage(
-    rest,
-    limit,
-    (day) => day.date,
-    (day) => day,
-  );
+  return toPage(rest, limit, (day) => day.date);
 }

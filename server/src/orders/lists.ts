@@ -171,6 +171,5 @@ export async function pageOfOpenOrders(
     rows.map((row) => toOrder(row, now)),
     query.limit,
     urgencyOf,
-    (order) => order,
   );
 }

@@ -56,10 +56,5 @@ export async function pageOfUnapplied(
     )
     .orderBy(desc(money.takenAt), desc(money.id))
     .limit(limit + 1);
-  return toPage(
-    await withSettlements(db, rows),
-    limit,
-    (item) => [item.takenAt, item.id],
-    (item) => item,
-  );
+  return toPage(await withSettlements(db, rows), limit, (item) => [item.takenAt, item.id]);
 }

@@ -34,10 +34,5 @@ export async function listMembers(
     )
     .orderBy(order)
     .limit(limit + 1);
-  return toPage(
-    rows,
-    limit,
-    (row) => row.id,
-    (row) => row,
-  );
+  return toPage(rows, limit, (row) => row.id);
 }

@@ -5,29 +5,27 @@ import type { RevenueOverview } from '@vialdesk/domain/contracts/revenue';
 import { minus, ZERO, type Amount } from '@vialdesk/domain/money/amount';
 import { spanOf } from '@vialdesk/domain/money/periods';
 import { revenueOver, type Revenue, type RevenueDay } from '@vialdesk/domain/money/revenue';
-import { and, desc, eq, gte, sql } from 'drizzle-orm';
-import type { Db } from '../db/database';
+import { and, between, desc, eq, gte, sql } from 'drizzle-orm';
+import { statement, type Db } from '../db/database';
 import { ledgerDays as days, ledgerEntries as entries } from '../db/tables/ledger';
 import { orders } from '../db/tables/orders';
-import { inRange } from '../exports/range';
 import { readCursor, toPage } from '../http/paging';
 
 /**
  * Starts from the few orders that are not fully paid, rather than from every entry. A cancelled
  * order's unpaid part counts on the day it was accepted and is taken back on the day it was cancelled.
  */
-async function revenueByDay(db: Db, labId: string, range: DayRange): Promise<RevenueDay[]> {
+const selectDays = statement((db) => {
+  const labId = sql.placeholder('labId');
+  const from = sql.placeholder('from');
+  const to = sql.placeholder('to');
   const unpaidPart = { id: orders.id, unpaid: sql`${orders.amount} - ${orders.paid}`.as('unpaid') };
   const cancelled = db
     .select(unpaidPart)
     .from(entries)
     .innerJoin(orders, eq(orders.id, entries.orderId))
     .where(
-      and(
-        eq(entries.labId, labId),
-        sql`${entries.kind} = 'cancellation'`,
-        inRange({ from: range.from }, entries.date),
-      ),
+      and(eq(entries.labId, labId), sql`${entries.kind} = 'cancellation'`, gte(entries.date, from)),
     );
   const owing = db
     .select(unpaidPart)
@@ -36,7 +34,7 @@ async function revenueByDay(db: Db, labId: string, range: DayRange): Promise<Rev
       and(
         eq(orders.labId, labId),
         sql`paid < amount and cancelled_at is null`,
-        range.from ? gte(orders.acceptedAt, dayStart(range.from)) : undefined,
+        sql`${orders.acceptedAt} >= ${sql.placeholder('start')}`,
       ),
     )
     .unionAll(cancelled)
@@ -46,16 +44,27 @@ async function revenueByDay(db: Db, labId: string, range: DayRange): Promise<Rev
     .select({ date: entries.date, total: sql<Amount>`sum(${sign} * ${owing.unpaid})`.as('total') })
     .from(owing)
     .innerJoin(entries, eq(entries.orderId, owing.id))
-    .where(and(eq(entries.labId, labId), inRange(range, entries.date)))
+    .where(and(eq(entries.labId, labId), between(entries.date, from, to)))
     .groupBy(entries.date)
     .as('owed');
 
-  const rows = await db
+  // Without a name it is planned each time, since a day and a year want different plans.
+  return db
     .select({ date: days.date, revenue: days.gross, owed: owed.total })
     .from(days)
     .leftJoin(owed, eq(owed.date, days.date))
-    .where(and(eq(days.labId, labId), inRange(range, days.date)))
-    .orderBy(desc(days.date));
+    .where(and(eq(days.labId, labId), between(days.date, from, to)))
+    .orderBy(desc(days.date))
+    .prepare('');
+});
+
+async function revenueByDay(db: Db, labId: string, { from, to }: DayRange): Promise<RevenueDay[]> {
+  const rows = await selectDays(db).execute({
+    labId,
+    from: from ?? '-infinity',
+    to: to ?? 'infinity',
+    start: from ? dayStart(from) : '-infinity',
+  });
   return rows.map(({ date, revenue, owed: unpaid }) => {
     const outstanding = unpaid ?? ZERO;
     return { date, revenue, collected: minus(revenue, outstanding), outstanding };

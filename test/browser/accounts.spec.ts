@@ -1,9 +1,6 @@
 import { codeSentTo } from '../support/lab';
+import { button, choose, field, openTab, shown } from './support/controls';
 import { expect, PASSWORD, signIn, test } from './support/fixtures';
-
-const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
-const field = (page, label) => page.getByLabel(label, { exact: true });
-const openTab = (page, name) => page.getByRole('tab', { name, exact: true }).click();
 
 async function askForCode(page, { mailbox }, email, typed = email) {
   const seen = mailbox.messages.length;
@@ -26,7 +23,7 @@ test('an invited person signs in by code, sets a password and then uses it', asy
   await expect(field(owner, 'Email')).toBeFocused();
   await field(owner, 'Email').fill(lab.technician.email);
   await field(owner, 'Phone (optional)').fill('98450 12345');
-  await owner.getByRole('radio', { name: 'Front desk' }).click();
+  await choose(owner, 'Front desk');
   await button(owner, 'Add and invite').click();
   await expect(owner.getByText('This email belongs to Arun Nair.')).toBeVisible();
   await field(owner, 'Email').fill('bela@lab.example');
@@ -51,21 +48,30 @@ test('an invited person signs in by code, sets a password and then uses it', asy
   await field(page, 'Password').fill(PASSWORD);
   await page.keyboard.press('Enter');
   await openTab(page, 'Settings');
-  await expect(page.getByText(/Bela.* · Front desk/)).toBeVisible();
+  await expect(shown(page, 'Bela Shah · Front desk')).toBeVisible();
 });
 
-test('an account that belongs to no center is told so', async ({ world, page }) => {
+test('an account that belongs to no center is told so, even if Enter follows the code', async ({
+  world,
+  page,
+}) => {
   await world.network.ok.put('/network/accounts/ravi', { email: 'ravi@field.example' });
   await page.goto('');
-  await field(page, 'Six-digit code').fill(await askForCode(page, world, 'ravi@field.example'));
+  const code = await askForCode(page, world, 'ravi@field.example');
+  const tries = [];
+  await page.route('**/auth/otp/verify', (route) => void tries.push(route));
+  await field(page, 'Six-digit code').pressSequentially(`${code}\n`);
+  await expect.poll(() => tries.length).toBeGreaterThan(0);
+  await tries[0].continue();
   await expect(page.getByText('This account is not linked to a center.')).toBeVisible();
+  expect(tries).toHaveLength(1);
 });
 
 test("a new role and a deactivation reach that person's open phone", async ({ lab, phoneOf }) => {
   const arun = await phoneOf(lab.technician, 'settings');
   const owner = await phoneOf(lab.owner, 'staff');
   await button(owner, /Arun Nair/).click();
-  await owner.getByRole('radio', { name: 'Front desk' }).click();
+  await choose(owner, 'Front desk');
   await button(owner, 'Save').click();
   await expect(arun.getByText(/Arun.* · Front desk/)).toBeVisible();
 
@@ -98,7 +104,7 @@ test('a shared phone is handed over in two taps, and handed back by name', async
   await expect(field(phone, 'Password')).toBeFocused();
   await phone.keyboard.type(`${PASSWORD}\n`);
   await openTab(phone, 'More');
-  await expect(phone.getByText(/Anita.* · Owner/)).toBeVisible();
+  await expect(shown(phone, 'Anita Rao · Owner')).toBeVisible();
 });
 
 test('the owner edits lab details, which the others only read', async ({ lab, phoneOf }) => {

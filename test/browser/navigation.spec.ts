@@ -1,8 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
+import { button, openTab } from './support/controls';
 import { expect, signIn, test } from './support/fixtures';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const tab = (page, name) => page.getByRole('tab', { name });
 const currentTab = (page) => page.getByRole('tab', { selected: true });
 
 test('a link survives sign-in, Back leads Home, and other roles’ screens are refused', async ({
@@ -53,7 +52,7 @@ test('typed text survives Back, the browser’s Back and turning a tablet', asyn
   await button(page, 'Keep editing').click();
   await expect(name).toHaveValue('Sameer Joshi');
 
-  await tab(page, 'Orders').click();
+  await openTab(page, 'Orders');
   await button(page, 'Discard').click();
   await expect(page).toHaveURL(/\/app\/orders$/);
   await expect(currentTab(page)).toHaveAccessibleName('Orders');

@@ -4,7 +4,7 @@ import { codeSentTo } from '../support/lab';
 import { pdfSaying } from '../support/pdfs';
 import { startProduction } from '../support/production';
 import { startSmtp } from '../support/smtp';
-import { button, choose, field, shown } from './support/controls';
+import { button, choose, field, openTab, shown } from './support/controls';
 import { expect, test as base } from './support/fixtures';
 
 /** The built server and app on an empty database, with a mail server of their own. */
@@ -18,8 +18,6 @@ const test = base.extend({
     await Promise.all([mailbox.close(), remove()]);
   },
 });
-
-const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
 test('a booking becomes a report and a paid bill on the production build', async ({
   world,

@@ -1,10 +1,10 @@
 import { glucose } from '../support/catalogue';
 import { pdfOfSize, pdfSaying } from '../support/pdfs';
+import { button } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 const MB = 1024 * 1024;
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const shown = (page, title) =>
+const pagesOf = (page, title) =>
   page.frameLocator(`iframe[title="${title}"]`).getByRole('document', { name: 'Pages' });
 
 async function pick(page, label, name, buffer) {
@@ -29,7 +29,7 @@ test('Acceptance 6: Report upload', async ({ lab, phoneOf }) => {
   expect((await lab.owner.ok.get(`/orders/${id}`)).stage).toBe('done');
   expect(uploads).toHaveLength(1);
   await page.getByRole('button', { name: /Version 1/ }).click();
-  await expect(shown(page, 'Report')).toContainText('Meera Iyer');
+  await expect(pagesOf(page, 'Report')).toContainText('Meera Iyer');
 });
 
 test("another patient's PDF goes through only once it is confirmed", async ({ lab, phoneOf }) => {
@@ -80,7 +80,7 @@ test('a report is released in one tap, and amended after a correction', async ({
   await lab.order({ patientName: 'Ravi K' }, 'processing');
   const { id } = await lab.order({ patientAge: 34, patientSex: 'female' }, 'qc');
   const page = await phoneOf(lab.technician, `orders/${id}/report`);
-  await expect(shown(page, 'Report preview')).toContainText('PREVIEW');
+  await expect(pagesOf(page, 'Report preview')).toContainText('PREVIEW');
   await button(page, 'Release report').click();
   await expect(page.getByText('Report released')).toBeVisible();
   await expect(button(page, 'Next sample')).toBeVisible();
@@ -91,14 +91,14 @@ test('a report is released in one tap, and amended after a correction', async ({
   await expect(button(page, 'Share report')).toBeHidden();
 
   await button(page, 'Replace report').click();
-  await expect(shown(page, 'Report preview')).toContainText('107');
+  await expect(pagesOf(page, 'Report preview')).toContainText('107');
   await expect(button(page, 'Release report')).toBeDisabled();
   await page.getByLabel('Reason for replacing').fill('Glucose corrected');
   await button(page, 'Release report').click();
   await expect(page.getByRole('button', { name: /Version 1/ })).toContainText('Replaced');
 
   await page.getByRole('button', { name: /Version 2/ }).click();
-  await expect(shown(page, 'Report')).toContainText('Reason: Glucose corrected');
+  await expect(pagesOf(page, 'Report')).toContainText('Reason: Glucose corrected');
   const download = page.waitForEvent('download');
   await button(page, 'Share report').click();
   expect((await download).suggestedFilename()).toBe(`Report-${id}-v2.pdf`);
@@ -115,7 +115,7 @@ test('a report waits for a correction that is still on the phone', async ({ lab,
   await expect(page.getByText('The preview follows in a moment.')).toBeVisible();
   await expect(button(page, 'Release report')).toBeDisabled();
   await (await held).continue();
-  await expect(shown(page, 'Report preview')).toContainText(/Glucose\s*87/);
+  await expect(pagesOf(page, 'Report preview')).toContainText(/Glucose\s*87/);
   await expect(button(page, 'Release report')).toBeEnabled();
 });
 
@@ -123,7 +123,7 @@ test('a withdrawn report leaves the screen at front desk', async ({ lab, phoneOf
   const { id } = await lab.order({}, 'qc');
   await lab.technician.ok.post(`/orders/${id}/report/generate`);
   const desk = await phoneOf(lab.frontdesk, `orders/${id}/report/1`);
-  await expect(shown(desk, 'Report')).toContainText('Meera Iyer');
+  await expect(pagesOf(desk, 'Report')).toContainText('Meera Iyer');
 
   const page = await phoneOf(lab.technician, `orders/${id}/report`);
   await button(page, 'Withdraw').click();
@@ -142,5 +142,5 @@ test('a withdrawn report leaves the screen at front desk', async ({ lab, phoneOf
 test('labels open for several orders at once', async ({ lab, phoneOf }) => {
   const [first, second] = [await lab.order(), await lab.order({ patientName: 'Ravi K' })];
   const page = await phoneOf(lab.technician, `orders/${first.id},${second.id}/labels`);
-  await expect(shown(page, 'Tube labels')).toContainText(/Meera Iyer.*Ravi K/);
+  await expect(pagesOf(page, 'Tube labels')).toContainText(/Meera Iyer.*Ravi K/);
 });

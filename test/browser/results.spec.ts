@@ -1,5 +1,6 @@
 import { electrolytes, glucose } from '../support/catalogue';
-import { button, chooseFromMenu, field, shown, valuesOf } from './support/bench';
+import { chooseFromMenu, valuesOf } from './support/bench';
+import { button, field, mentioned } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 const rowOf = (page, name) => page.getByRole('group', { name: `${name} result` });
@@ -15,7 +16,7 @@ test('Acceptance 5: Panic value', async ({ lab, phoneOf }) => {
   await expect(field(page, 'Acknowledgment note')).toBeFocused();
 
   await page.keyboard.type('Rechecked');
-  await expect(shown(page, 'Glucose needs a note of at least 10 characters')).toBeVisible();
+  await expect(mentioned(page, 'Glucose needs a note of at least 10 characters')).toBeVisible();
   await expect(button(page, 'Complete QC')).toBeDisabled();
   await page.keyboard.type('.');
   await button(page, 'Complete QC').click();
@@ -50,7 +51,7 @@ test('a panic value is followed from entry to closure', async ({ lab, phoneOf })
   await page.getByRole('checkbox', { name: 'They read the value back' }).click();
   await button(page, 'Close alert').click();
 
-  await expect(shown(page, 'Alert closed · Informed')).toBeVisible();
+  await expect(mentioned(page, 'Alert closed · Informed')).toBeVisible();
   await expect
     .poll(async () => (await lab.owner.ok.get(`/orders/${id}`)).alerts)
     .toMatchObject([
@@ -87,7 +88,7 @@ test('a call begun offline stays with its value when a colleague raises another 
   await expect.poll(alerts).toHaveLength(2);
   await button(page, 'Close alert').click();
 
-  await expect(shown(page, 'Alert closed · Informed')).toBeVisible();
+  await expect(mentioned(page, 'Alert closed · Informed')).toBeVisible();
   await expect.poll(alerts).toMatchObject([
     { paramKey: 'sodium', outcome: null },
     { paramKey: 'glucose', calls: [{ whom: 'Dr Menon' }] },
@@ -105,7 +106,7 @@ test('two technicians who differ both see both values', async ({ lab, phoneOf })
   await field(arun, 'Glucose').fill('98');
   await field(divya, 'Glucose').fill('89');
   await divya.keyboard.press('Enter');
-  await expect(shown(arun, '1 of 1')).toBeVisible();
+  await expect(mentioned(arun, '1 of 1')).toBeVisible();
   await expect(field(arun, 'Glucose')).toHaveValue('98');
   await arun.keyboard.press('Enter');
 
@@ -134,7 +135,7 @@ test('a correction needs a reason, keeps the old value and outdates the report',
   await field(page, 'Glucose').fill('79');
   await page.goBack();
 
-  await expect(shown(page, 'Report outdated')).toBeVisible();
+  await expect(mentioned(page, 'Report outdated')).toBeVisible();
   await expect(page.getByRole('group', { name: 'Timeline' })).toContainText(
     /was 70 mg\/dL.*now 79 mg\/dL.*Misread the printout/,
   );
@@ -169,7 +170,7 @@ test('signs, chips, hints, bad numbers and tests not performed', async ({ lab, p
   await button(page, 'Next value').click();
   await button(page, 'Less than').click();
   await page.keyboard.type('5');
-  await expect(shown(page, 'Protein needs a value')).toBeVisible();
+  await expect(mentioned(page, 'Protein needs a value')).toBeVisible();
   await page.getByRole('radio', { name: 'Trace' }).click();
   await button(page, 'Next value').click();
   await expect(field(page, 'Glucose')).toBeFocused();

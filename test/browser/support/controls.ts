@@ -5,6 +5,7 @@ export const field = (within, name) => within.getByRole('textbox', { name, exact
 export const group = (within, name) => within.getByRole('group', { name, exact: true });
 export const choose = (within, name) => within.getByRole('radio', { name, exact: true }).click();
 export const openTab = (page, name) => page.getByRole('tab', { name }).click();
+export const mentioned = (within, words) => within.getByText(words).filter({ visible: true });
 export const shown = (within, text) =>
   within.getByText(text, { exact: true }).filter({ visible: true });
 

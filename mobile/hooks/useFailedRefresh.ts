@@ -15,8 +15,8 @@ export function useFailedRefresh(): (() => Promise<void>) | null {
   const queries = client.getQueryCache();
   const hasFailed = useSyncExternalStore(
     (redraw) =>
-      queries.subscribe(({ type }) => {
-        if (type === 'updated' || type === 'observerRemoved') redraw();
+      queries.subscribe(({ type, query }) => {
+        if ((type === 'updated' && query.isActive()) || type === 'observerRemoved') redraw();
       }),
     () => queries.findAll(outdated).length > 0,
   );

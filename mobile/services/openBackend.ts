@@ -24,6 +24,7 @@ export function openBackend({ apiUrl, secrets }: Device): Backend {
     storage: AsyncStorage,
     fetchStream: (url, init) => fetch(url, init),
     newId,
+    isInBackground: () => AppState.currentState !== 'active',
   });
 
   void getNetworkStateAsync().then(({ isConnected }) =>

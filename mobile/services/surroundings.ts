@@ -15,4 +15,5 @@ export interface Surroundings {
   secrets: SecretStore;
   fetchStream: StreamFetch;
   newId(): string;
+  isInBackground(): boolean;
 }

@@ -181,13 +181,16 @@ test('a payment counts once when its answer is lost, and when the app closes bef
     await button(desk, /^Collect from Meera Iyer/).click();
     await field(desk, 'Amount').fill(rupees);
     await button(desk, `Record ₹${rupees}.00`).click();
+    await expect(desk).not.toHaveURL(/\/collect\//);
   }
 
   await collect('300', (route) => route.abort());
   await expect(group(owner, 'Outstanding')).toContainText('₹900.00');
   await desk.goto('dues');
+  await desk.route('**/writes/applied', () => undefined);
   await collect('200', () => undefined);
   await expect(group(owner, 'Outstanding')).toContainText('₹700.00');
+  await expect(shown(desk, /1 waiting to send/)).toBeVisible();
   await desk.goto('sync');
 
   await expect(shown(desk, 'Everything is sent')).toBeVisible();

@@ -93,6 +93,7 @@ export async function openPhone(world, person, { disk = new Map() } = {}) {
         release: '1.0.0',
         fetchStream: fetch,
         newId: () => crypto.randomUUID(),
+        isInBackground: () => false,
       });
       await vi.waitUntil(() => phone.session().status !== 'opening', { interval: 2 });
     },

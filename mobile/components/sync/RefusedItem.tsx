@@ -23,11 +23,14 @@ function RefusalActions({ item, held, id }: Refused & { id: string }): ReactNode
   const nav = useNav();
   const { dismiss, discard } = useTrayActions();
   const isBooking = item.kind === 'accept' || item.kind === 'reject';
+  // Such work was never judged, and an owner can still send it, so it goes only on purpose.
+  const isSendable = item.refusal?.code === 'ROLE_FORBIDDEN';
+  const isHolding = held.length > 0;
 
   async function discardAll(): Promise<void> {
     const isSure = await confirm({
-      title: `Discard this and ${counted(held.length, 'held item')}?`,
-      message: 'The steps and values in them will not be saved.',
+      title: isHolding ? `Discard this and ${counted(held.length, 'held item')}?` : 'Discard this?',
+      message: 'This work will not be saved.',
       confirmLabel: 'Discard',
       danger: true,
     });
@@ -42,13 +45,18 @@ function RefusalActions({ item, held, id }: Refused & { id: string }): ReactNode
         label={isBooking ? 'Open booking' : 'Open order'}
         onPress={() => nav.open(isBooking ? 'Booking' : 'Order', { id })}
       />
-      {held.length > 0 && (
-        <Button variant="secondary" compact label="Discard all" onPress={discardAll} />
+      {(isHolding || (isSendable && !needsAlert(item))) && (
+        <Button
+          variant="secondary"
+          compact
+          label={isHolding ? 'Discard all' : 'Discard'}
+          onPress={discardAll}
+        />
       )}
-      {!needsAlert(item) && (
+      {!isSendable && !needsAlert(item) && (
         <Button
           compact
-          label={held.length > 0 ? 'Dismiss and send the rest' : 'Dismiss'}
+          label={isHolding ? 'Dismiss and send the rest' : 'Dismiss'}
           onPress={() => dismiss(item)}
         />
       )}

@@ -74,7 +74,8 @@ export async function openWorkspace(parts: Parts): Promise<Workspace> {
     change(change) {
       if (changesMe(change)) void reloadMe();
       // Android stops timers while the app is in the background, and an alert must still ring.
-      if (change.topic === 'notifications') void refresher.now([change]);
+      const cannotWait = change.topic === 'notifications' && surroundings.isInBackground();
+      if (cannotWait) void refresher.now([change]);
       else refresher.soon([change]);
     },
     ping: connection.stillInSync,

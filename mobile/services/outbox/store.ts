@@ -101,7 +101,11 @@ export function createOutboxStore(storage: Storage, makeRoom: () => Promise<void
     items,
     stamp: (alsoAbove = 0) => (lastStamp = Math.max(Date.now(), lastStamp + 1, alsoAbove + 1)),
     reload: () => inTurn(readAll).catch(() => undefined),
-    add: (item) => inTurn(() => write(item).then(publish)),
+    async add(item) {
+      await inTurn(() => write(item));
+      // A turn of its own comes after the rest of a batch, so the lists redraw once for all of it.
+      await inTurn(() => Promise.resolve(publish()));
+    },
     update: (id, progress) => inTurn(() => amend(id, progress)).catch(() => undefined),
     remove: (unwanted) => inTurn(() => erase(unwanted)),
   };

@@ -1,7 +1,7 @@
 import { StyleSheet, type ViewStyle } from 'react-native';
 import { createStore, useStore } from 'zustand';
 
-const DOUBLE_TAP_MS = 350;
+const DOUBLE_TAP_MS = 450;
 
 const justTapped = createStore(() => false);
 let timer: ReturnType<typeof setTimeout> | undefined;

@@ -20,10 +20,8 @@ export function inView(order: OrderSummary, view: OrderView, now: Instant): bool
   switch (view) {
     case 'bench':
       return order.hasOpenPanic || order.reportStatus !== 'current';
-    case 'earlier': {
-      const notYetDue = dayOf(order.slotStart) > today && isUntouched(order);
-      return order.stage !== 'done' && !onDay(order, today) && !notYetDue;
-    }
+    case 'earlier':
+      return order.stage !== 'done' && !onDay(order, today) && !isNotYetDue(order, now);
     case 'recollect':
       return order.redraw.length > 0;
     case 'reissue':
@@ -33,6 +31,11 @@ export function inView(order: OrderSummary, view: OrderView, now: Instant): bool
     case 'expected':
       return isUntouched(order) && dayOf(order.slotStart) === today;
   }
+}
+
+/** Its sample is booked for a later day. */
+export function isNotYetDue(order: OrderSummary, now: Instant): boolean {
+  return isUntouched(order) && dayOf(order.slotStart) > dayOf(now);
 }
 
 function isUntouched(order: OrderSummary): boolean {

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { canTake } from '@vialdesk/domain/pipeline/progress';
+import { isNotYetDue } from '@vialdesk/domain/pipeline/views';
 import { Chip } from '@/components/ui/Chip';
 import { Inline } from '@/components/ui/Inline';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { batchSteps, isBatchable, type Batch, type BatchStep } from '@/hooks/useBatch';
+import { useNow } from '@/hooks/useClock';
 
 const waitingFor: Record<BatchStep, string> = {
   receive: 'to receive',
@@ -19,6 +21,8 @@ export function BenchHeading({
   batch: Batch;
   title?: string;
 }): ReactNode {
+  const now = useNow(60_000);
+  const due = batch.rows.filter((order) => !isNotYetDue(order, now));
   const select = batch.rows.some(isBatchable)
     ? { label: 'Select', onPress: batch.begin }
     : undefined;
@@ -31,7 +35,7 @@ export function BenchHeading({
       {batch.isOn && (
         <Inline wrap>
           {batchSteps.map((step) => {
-            const group = batch.rows.filter((order) => canTake(order, step));
+            const group = due.filter((order) => canTake(order, step));
             const isChosen = group.every((order) => batch.chosen.includes(order));
             return (
               group.length > 0 && (

@@ -1,5 +1,7 @@
-import type { ReactNode } from 'react';
-import { isSearchable, MIN_SEARCH } from '@vialdesk/domain/pipeline/search';
+import { useFocusEffect } from '@react-navigation/native';
+import { useRef, type ReactNode } from 'react';
+import type { TextInput } from 'react-native';
+import { isSearchable, MIN_SEARCH, readSearch } from '@vialdesk/domain/pipeline/search';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -11,14 +13,29 @@ import { OrderRow } from './OrderRow';
 
 export function OrderSearchBox({ search }: { search: OrderSearch }): ReactNode {
   const isShort = search.text.trim() !== '' && !isSearchable(search.text);
+  const box = useRef<TextInput>(null);
+  const wasScanned = useRef(false);
+
+  // Back from a scanned order, the next tube can be scanned without a tap.
+  useFocusEffect(() => {
+    if (wasScanned.current) box.current?.focus();
+    wasScanned.current = false;
+  });
+
+  function submit(typed: string): void {
+    wasScanned.current = readSearch(typed).scanned;
+    search.submit(typed);
+  }
+
   return (
     <>
       <SearchBox
+        ref={box}
         value={search.text}
         maxLength={200}
         hint={isShort ? `Type at least ${MIN_SEARCH} characters.` : undefined}
         onChange={search.setText}
-        onSubmit={search.submit}
+        onSubmit={submit}
       />
       {search.found.isPartial && (
         <Banner

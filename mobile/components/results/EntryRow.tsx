@@ -14,7 +14,7 @@ import { Strip } from '@/components/ui/Strip';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { wrapsBelow } from '@/components/ui/wrapsBelow';
-import { fonts, space } from '@/constants/theme';
+import { fonts } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { FlagBadge } from './FlagBadge';
 import { PanicCall } from './PanicCall';

@@ -1,5 +1,5 @@
 import { electrolytes } from '../support/catalogue';
-import { button, field, group, shown } from './support/controls';
+import { button, field, group, openTab, shown } from './support/controls';
 import { expect, signIn, test } from './support/fixtures';
 
 const OFFLINE = /^Offline – last synced \d\d:\d\d/;
@@ -121,7 +121,6 @@ test('lists that were never opened work offline, and every screen counts the que
   const redraw = await lab.order({ patientName: 'Leela Das' }, 'received');
   await lab.owner.ok.post(`/orders/${redraw.id}/steps`, { step: 'reject', reason: 'clotted' });
   const [bench, desk] = [await phoneOf(lab.technician), await phoneOf(lab.frontdesk)];
-  const openTab = (page, name) => page.getByRole('tab', { name }).click();
   for (const page of [bench, desk]) {
     await expect.poll(() => storedKeys(page, order.id)).not.toEqual([]);
     await goOffline(page);
@@ -186,6 +185,9 @@ test('a payment counts once when its answer is lost, and when the app closes bef
 
   await collect('300', (route) => route.abort());
   await expect(group(owner, 'Outstanding')).toContainText('₹900.00');
+  // Otherwise this payment's retry, and not the next payment, could be the one left unanswered.
+  await desk.goto('sync');
+  await expect(shown(desk, 'Everything is sent')).toBeVisible();
   await desk.goto('dues');
   await desk.route('**/writes/applied', () => undefined);
   await collect('200', () => undefined);

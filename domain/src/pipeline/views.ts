@@ -1,12 +1,8 @@
 import { dayOf, type Day, type Instant } from '../calendar';
-import { orderSummarySchema, type Order, type OrderSummary } from '../contracts/orders';
+import type { OrderSummary } from '../contracts/orders';
 import { needsNewReport } from './progress';
 import { tatOf } from './tat';
 import type { OrderView } from './terms';
-
-export function toSummary(order: Order): OrderSummary {
-  return orderSummarySchema.parse(order);
-}
 
 /** An order is listed under the day it was accepted and under the day of its slot. */
 export function onDay(order: OrderSummary, day: Day): boolean {

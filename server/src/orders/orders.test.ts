@@ -1,8 +1,8 @@
 import { dayOf } from '@vialdesk/domain/calendar';
-import { orderSchema } from '@vialdesk/domain/contracts/orders';
+import { orderSchema, orderSummarySchema } from '@vialdesk/domain/contracts/orders';
 import { matchesSearch } from '@vialdesk/domain/pipeline/search';
 import { orderViews, stages } from '@vialdesk/domain/pipeline/terms';
-import { byUrgency, inView, onDay, toSummary } from '@vialdesk/domain/pipeline/views';
+import { byUrgency, inView, onDay } from '@vialdesk/domain/pipeline/views';
 import { expect } from 'vitest';
 import { glucose } from '../../../test/support/catalogue';
 import { test } from '../../../test/support/fixtures';
@@ -111,7 +111,9 @@ test('every count equals its list, and every list what a phone works out from it
   }
   const details = await everyPage(lab.owner, '/open-orders?');
   expect(details[0]).toEqual(panic);
-  expect(details.map(toSummary)).toEqual(await everyPage(lab.owner, '/orders?view=bench'));
+  expect(details.map((order) => orderSummarySchema.parse(order))).toEqual(
+    await everyPage(lab.owner, '/orders?view=bench'),
+  );
 });
 
 test('the detail holds payments and reports, exactly as its contract says, for its own lab only', async ({

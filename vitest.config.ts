@@ -1,6 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig, type TestProjectInlineConfiguration as Project } from 'vitest/config';
-import { workers } from './test/support/workers';
+import { workers } from './test/support/workers.ts';
 
 function project(test: Project['test']): Project {
   return {

@@ -15,7 +15,12 @@ export async function signInByCode({ anyone, mailbox }, identifier) {
 
 /** A staff member as an HTTP client, who signs in again when a test moves the clock on. */
 async function personAt(world, email) {
-  const signIn = async () => (await signInByCode(world, email)).accessToken;
+  let underWay;
+  // Calls that are refused together share one sign-in, since each new code cancels the last.
+  const signIn = () =>
+    (underWay ??= signInByCode(world, email)
+      .then(({ accessToken }) => accessToken)
+      .finally(() => (underWay = undefined)));
   const client = createClient(world.url, await signIn(), signIn);
   const { staff } = await client.ok.get('/me');
   return { ...client, id: staff.id, name: staff.name, role: staff.role, email };

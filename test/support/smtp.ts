@@ -10,7 +10,8 @@ export async function startSmtp() {
     disableReverseLookup: true,
     closeTimeout: 1,
     async onData(stream, { envelope }, done) {
-      const raw = await text(stream);
+      const raw = await text(stream).catch((cutOff) => void done(cutOff));
+      if (!raw) return;
       const subject = /^Subject: (.*)\r$/m.exec(raw)?.[1];
       const body = raw.slice(raw.indexOf('\r\n\r\n')).trim();
       for (const { address } of envelope.rcptTo)
